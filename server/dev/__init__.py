@@ -1,0 +1,1 @@
+"""Development entry point and fakes. Production code never imports this package."""

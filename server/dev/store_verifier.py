@@ -1,0 +1,5 @@
+from minoribi.billing.verifiers import StoreVerifiers
+
+
+def create_fake_store_verifiers() -> StoreVerifiers:
+    return {}

@@ -1,0 +1,1 @@
+"""HTTP API, worker and operator commands of the Minoribi app."""

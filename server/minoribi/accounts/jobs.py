@@ -1,0 +1,3 @@
+from minoribi.jobs.job import Job
+
+ACCOUNT_JOBS: list[Job] = []

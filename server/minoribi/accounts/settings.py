@@ -1,0 +1,7 @@
+from pydantic import SecretStr
+from pydantic_settings import BaseSettings
+
+
+class AccountSettings(BaseSettings):
+    secret_key: SecretStr
+    public_url: str

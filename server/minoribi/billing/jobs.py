@@ -1,0 +1,3 @@
+from minoribi.jobs.job import Job
+
+BILLING_JOBS: list[Job] = []

@@ -1,0 +1,1 @@
+"""Loading of the operator's station and weather files."""

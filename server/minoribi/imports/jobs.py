@@ -1,0 +1,3 @@
+from minoribi.jobs.job import Job
+
+IMPORT_JOBS: list[Job] = []

@@ -1,0 +1,1 @@
+"""Background job definitions and queues."""

@@ -1,0 +1,6 @@
+from pydantic import SecretStr
+from pydantic_settings import BaseSettings
+
+
+class JobSettings(BaseSettings):
+    redis_url: SecretStr | None = None

@@ -1,0 +1,3 @@
+from minoribi.jobs.job import Job
+
+MAIL_JOBS: list[Job] = []

@@ -1,0 +1,1 @@
+"""Live updates over PostgreSQL LISTEN/NOTIFY and a WebSocket."""

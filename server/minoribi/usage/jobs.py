@@ -1,0 +1,3 @@
+from minoribi.jobs.job import Job
+
+USAGE_JOBS: list[Job] = []

@@ -1,0 +1,1 @@
+"""Regions, stations, observations and normals."""

@@ -1,0 +1,1 @@
+"""Production entry point of the Celery worker and scheduler."""
