@@ -14,13 +14,17 @@ async function createChannel(name: string): Promise<void> {
   });
 }
 
-async function scheduleReminders(reminders: readonly Reminder[], channelName: string): Promise<void> {
+async function scheduleReminders(
+  reminders: readonly Reminder[],
+  channelName: string,
+): Promise<void> {
   const earliestReminders = [...reminders]
     .sort((first, second) => first.triggerAt - second.triggerAt)
     .slice(0, MAX_SCHEDULED_COUNT);
   const retainedIds = new Set(earliestReminders.map(({ simulationId }) => simulationId));
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (!retainedIds.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+    if (!retainedIds.has(identifier))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
   }
   if (earliestReminders.length > 0) await createChannel(channelName);
   // A request replaces the one with the same identifier, so an interruption loses no reminder.

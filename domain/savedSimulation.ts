@@ -1,0 +1,90 @@
+import * as valibot from 'valibot';
+
+import { getDayDifference, isValidDate } from './calendar';
+import { MAX_SIMULATION_DAYS, type SimulationInput, type SimulationResult } from './simulation';
+import type { SimulationSettings } from './simulationSettings';
+
+export const MAX_NAME_LENGTH = 40;
+
+export type StoredResult = Omit<SimulationResult, 'dailyValues'>;
+
+/** The result fields are those of the last save; a re-run does not change them. */
+export interface SavedSimulation extends SimulationSettings, StoredResult {
+  id: string;
+  name: string;
+  stationId: string;
+  reminderDaysBefore: number | null;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export type SimulationChanges = Partial<Omit<SavedSimulation, 'id' | 'createdAt' | 'updatedAt'>>;
+
+export type NameError = 'required' | 'tooLong';
+
+/** Control characters, which pasted text may hold, become spaces. */
+export function normalizeName(text: string): string {
+  return text.replace(/[\u0000-\u001f\u007f-\u009f]/g, ' ').trim();
+}
+
+/** Counts code points, as the server does. */
+export function getNameLength(text: string): number {
+  return Array.from(normalizeName(text)).length;
+}
+
+export function validateName(text: string): NameError | null {
+  const length = getNameLength(text);
+  if (length === 0) return 'required';
+  return length > MAX_NAME_LENGTH ? 'tooLong' : null;
+}
+
+function hasPatternFields({ pattern, startDate, endDate, targetCD }: SimulationInput): boolean {
+  if (pattern !== 1) return targetCD !== null && (pattern === 2 ? startDate : endDate) !== null;
+  if (startDate === null || endDate === null) return false;
+  return startDate <= endDate && getDayDifference(startDate, endDate) < MAX_SIMULATION_DAYS;
+}
+
+export const isoDateSchema = valibot.pipe(valibot.string(), valibot.check(isValidDate));
+const targetSchema = valibot.nullable(valibot.pipe(valibot.number(), valibot.gtValue(0)));
+
+export const storedResultSchema = valibot.object({
+  status: valibot.picklist(['reached', 'notReached']),
+  resultStart: isoDateSchema,
+  resultEnd: valibot.nullable(isoDateSchema),
+  resultTotal: valibot.number(),
+});
+
+export const changeableFieldsSchema = valibot.object({
+  ...storedResultSchema.entries,
+  name: valibot.pipe(
+    valibot.string(),
+    valibot.trim(),
+    valibot.check((name) => validateName(name) === null),
+  ),
+  stationId: valibot.string(),
+  pattern: valibot.picklist([1, 2, 3]),
+  startDate: valibot.nullable(isoDateSchema),
+  endDate: valibot.nullable(isoDateSchema),
+  targetCD: targetSchema,
+  secondTargetCD: targetSchema,
+  baseC: valibot.nullable(valibot.pipe(valibot.number(), valibot.minValue(0))),
+  baseMethod: valibot.picklist(['threshold', 'subtract']),
+  upperCutoffC: valibot.nullable(valibot.number()),
+  fieldOffsetC: valibot.number(),
+  forecastOffsetC: valibot.number(),
+  referenceToday: isoDateSchema,
+  isReferenceDateFixed: valibot.boolean(),
+  presetId: valibot.nullable(valibot.string()),
+  reminderDaysBefore: valibot.nullable(valibot.number()),
+});
+
+/** Accepts only a record that the simulator can run, and drops unknown fields. */
+export const savedSimulationSchema: valibot.GenericSchema<unknown, SavedSimulation> = valibot.pipe(
+  valibot.object({
+    ...changeableFieldsSchema.entries,
+    id: valibot.string(),
+    createdAt: valibot.string(),
+    updatedAt: valibot.string(),
+  }),
+  valibot.check((simulation) => hasPatternFields(simulation)),
+);
