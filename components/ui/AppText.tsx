@@ -1,0 +1,81 @@
+import { Children, type ReactNode } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+import {
+  containsJapanese,
+  FONT_FAMILIES,
+  getFontFamily,
+  splitByScript,
+  TABULAR_DIGITS,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+  /** Gives all digits one width, for tables and readouts. */
+  isTabular?: boolean;
+}
+
+const JAPANESE_DISPLAY_STYLE: TextStyle = { fontFamily: FONT_FAMILIES.japaneseStrong };
+
+/** Keeps the digits of a figure such as "9月9日" in the display face, which has no Japanese glyphs. */
+function renderScriptRuns(text: string): ReactNode {
+  return splitByScript(text).map((run, index) =>
+    containsJapanese(run) ? (
+      <Text key={index} style={JAPANESE_DISPLAY_STYLE}>
+        {run}
+      </Text>
+    ) : (
+      run
+    ),
+  );
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  isTabular = false,
+  style,
+  children,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  const { fontRole, fontSize, lineHeight, maxFontScale } = TEXT_VARIANTS[variant];
+  const ownText = Children.toArray(children)
+    .filter((child) => typeof child === 'string')
+    .join('');
+  const isMixedFigure =
+    fontRole === 'display' &&
+    ownText === children &&
+    /\d/.test(ownText) &&
+    containsJapanese(ownText);
+  const fontFamily = isMixedFigure ? FONT_FAMILIES.display : getFontFamily(fontRole, ownText);
+
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      lineBreakStrategyIOS="standard"
+      {...textProps}
+      style={[
+        {
+          fontFamily,
+          fontSize,
+          lineHeight,
+          color: colors[color],
+          textAlign: align,
+          includeFontPadding: false,
+        },
+        isTabular && TABULAR_DIGITS,
+        style,
+      ]}
+    >
+      {isMixedFigure ? renderScriptRuns(ownText) : children}
+    </Text>
+  );
+}

@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Card } from './Card';
+import { IconCircle } from './IconCircle';
+
+interface EmptyStateProps {
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+  /** Further actions, shown below `action`. */
+  children?: ReactNode;
+}
+
+/** The card for a view that has nothing to show: empty, offline, locked or failed. */
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps) {
+  return (
+    <Card style={styles.card}>
+      <IconCircle icon={icon} size={56} color="muted" />
+      <AppText variant="heading" align="center">
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText variant="secondary" color="muted" align="center">
+          {message}
+        </AppText>
+      )}
+      {action && <Button variant="secondary" isCompact style={styles.action} {...action} />}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: SPACING.small, paddingVertical: 30, paddingHorizontal: 20 },
+  action: { marginTop: SPACING.small },
+});

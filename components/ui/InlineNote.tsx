@@ -1,0 +1,37 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface InlineNoteProps {
+  icon: LucideIcon;
+  message: string;
+  color?: ColorName;
+  role?: 'alert';
+}
+
+/** A line of small text after an icon, without a background. */
+export function InlineNote({ icon, message, color = 'muted', role }: InlineNoteProps) {
+  return (
+    <View accessible role={role} style={styles.row}>
+      <Icon icon={icon} size={16} color={color} />
+      <AppText variant="secondary" color={color} style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 6,
+    paddingHorizontal: 2,
+    paddingTop: 2,
+  },
+  message: { flex: 1, marginTop: -2 },
+});

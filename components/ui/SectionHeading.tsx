@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+
+export function SectionHeading({ title }: { title: string }) {
+  return (
+    <AppText role="heading" variant="bodyStrong" style={styles.heading}>
+      {title}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACING.tight, paddingTop: SPACING.tight },
+});

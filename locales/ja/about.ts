@@ -1,0 +1,1 @@
+export const about = { guide: { title: '計算のしくみ' }, licenses: { title: 'ライセンス' } };
