@@ -66,7 +66,7 @@ class SubscriptionPurchase(BaseModel):
 class GooglePlayVerifier(StoreVerifier):
     def __init__(self, *, package_name: str, service_account_key: dict[str, str]) -> None:
         self._purchases_url = f"{API_URL}/applications/{package_name}/purchases"
-        self._credentials = Credentials.from_service_account_info(
+        self._credentials = Credentials.from_service_account_info(  # type: ignore[no-untyped-call]
             service_account_key, scopes=[OAUTH_SCOPE]
         )
 
@@ -95,8 +95,8 @@ class GooglePlayVerifier(StoreVerifier):
     ) -> requests.Response:
         try:
             # A session per request, because sessions are not thread-safe.
-            with AuthorizedSession(self._credentials) as session:
-                response: requests.Response = session.request(
+            with AuthorizedSession(self._credentials) as session:  # type: ignore[no-untyped-call]
+                response: requests.Response = session.request(  # type: ignore[no-untyped-call]
                     method,
                     f"{self._purchases_url}/{path}",
                     json=body,
@@ -118,7 +118,7 @@ class GooglePlayVerifier(StoreVerifier):
 
 def build_subscription_state(token: str, purchase: SubscriptionPurchase) -> SubscriptionState:
     if purchase.state == "SUBSCRIPTION_STATE_PENDING":
-        raise PurchasePendingError("The purchase is awaiting payment")
+        raise PurchasePendingError()
     owned_items = [
         (item.expiry_time, item.product_id)
         for item in purchase.line_items

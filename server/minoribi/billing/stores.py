@@ -1,13 +1,12 @@
 """The interface between entitlements and the stores that sell them."""
 
-from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
 
-from minoribi.billing.errors import InvalidReceiptError, StoreNotConfiguredError
+from minoribi.billing.errors import InvalidReceiptError
 from minoribi.billing.products import PRODUCT_SCOPES, Scope
 
 
@@ -56,15 +55,6 @@ class StoreVerifier(Protocol):
     def acknowledge_purchase(self, subscription: SubscriptionState) -> None:
         """Confirm delivery to a store that sets needs_acknowledgement."""
         return
-
-
-StoreVerifiers = Mapping[Store, StoreVerifier]
-
-
-def get_verifier(verifiers: StoreVerifiers, store: Store) -> StoreVerifier:
-    if store not in verifiers:
-        raise StoreNotConfiguredError(f"The server has no credentials for store '{store}'")
-    return verifiers[store]
 
 
 def validate_product_id(product_id: str | None) -> str:
