@@ -1,0 +1,1 @@
+"""Synthetic stations and weather for development databases."""
