@@ -2,9 +2,9 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 
-import { getJapanDate, getJapanMidnight } from '../domain/calendar';
-import { formatDecimal, formatExact, formatSigned } from '../domain/numbers';
+import { getJapanDate, getJapanMidnight, getYear } from '../domain/calendar';
 import { toLocalNoon } from '../utils/localDate';
+import { formatCompactNumber, formatNumber, formatSignedNumber } from './formatNumber';
 import type { Language } from './types';
 
 interface Named {
@@ -44,12 +44,6 @@ export interface Formatters {
   joinDetails: (details: string[]) => string;
 }
 
-export const MISSING_VALUE = '—';
-
-function toTypographicMinus(numberText: string): string {
-  return numberText.replace('-', '−');
-}
-
 const DATE_PATTERNS = {
   ja: {
     shortDate: 'M/d',
@@ -76,7 +70,7 @@ export function createFormatters(language: Language, today: string): Formatters 
 
   const applyPattern = (date: string, pattern: string) =>
     format(toLocalNoon(date), pattern, options);
-  const isCurrentYear = (date: string) => date.slice(0, 4) === today.slice(0, 4);
+  const isCurrentYear = (date: string) => getYear(date) === getYear(today);
   const formatName = (named: Named) => (isJapanese ? named.name : named.nameEn);
   const formatMonthDay = (date: string) =>
     applyPattern(date, isCurrentYear(date) ? patterns.monthDay : patterns.longDate);
@@ -85,7 +79,7 @@ export function createFormatters(language: Language, today: string): Formatters 
 
   function formatDateRange(startDate: string, endDate: string): string {
     if (startDate === endDate) return formatShortDate(startDate);
-    if (startDate.slice(0, 4) !== endDate.slice(0, 4)) {
+    if (getYear(startDate) !== getYear(endDate)) {
       const separator = isJapanese ? '〜' : ' – ';
       return (
         applyPattern(startDate, patterns.date) + separator + applyPattern(endDate, patterns.date)
@@ -115,11 +109,9 @@ export function createFormatters(language: Language, today: string): Formatters 
     formatWeekday: (date) => applyPattern(date, 'EEE'),
     formatDateRange,
     formatTimestamp,
-    formatNumber: (value, decimalCount) =>
-      value === null ? MISSING_VALUE : toTypographicMinus(formatDecimal(value, decimalCount)),
-    formatSignedNumber: (value, decimalCount) =>
-      toTypographicMinus(formatSigned(value, decimalCount)),
-    formatCompactNumber: (value) => toTypographicMinus(formatExact(value)),
+    formatNumber,
+    formatSignedNumber,
+    formatCompactNumber,
     formatName,
     formatStation: (station, region) =>
       (region ? [station, region] : [station]).map(formatName).join(isJapanese ? '・' : ', '),

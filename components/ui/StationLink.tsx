@@ -3,9 +3,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useCurrentStation } from '@/hooks/useCurrentStation';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useStation } from '@/hooks/useStation';
+import { useCurrentStation, useStation } from '@/hooks/useStation';
 import { useStationCatalog } from '@/hooks/useStationCatalog';
 import { useTranslation } from '@/hooks/useTranslation';
 import { getLoadedData } from '@/services/loadState';
