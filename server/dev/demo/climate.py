@@ -26,6 +26,8 @@ SNOWY_REGION_IDS = {
 
 class DayClimate(NamedTuple):
     mean_c: float
+    # Scales temperature anomalies, which are smaller on subtropical islands.
+    variability: float
     diurnal_range_c: float
     wet_probability: float
     wet_day_precip_mm: float
@@ -49,6 +51,8 @@ def build_climate(place: Place) -> list[DayClimate]:
     annual_mean_c -= LAPSE_RATE_C_PER_M * place.elevation_m
     amplitude_c = 10.5 + 0.38 * latitude_offset - 0.014 * latitude_offset**2
     amplitude_c += place.elevation_m / 800
+    variability = min(amplitude_c / 10.5, 1.1)
+    diurnal_range_c = 7.4 * variability + min(place.elevation_m / 150, 3)
     winter_wetness = 0.35 if place.region_id in SNOWY_REGION_IDS else -0.14
 
     climate = []
@@ -67,7 +71,8 @@ def build_climate(place: Place) -> list[DayClimate]:
         climate.append(
             DayClimate(
                 mean_c=annual_mean_c + amplitude_c * summer_phase + 0.6 * late_summer_phase,
-                diurnal_range_c=7.4 + min(place.elevation_m / 150, 3.5) - 0.5 * summer_phase,
+                variability=variability,
+                diurnal_range_c=diurnal_range_c - 0.5 * summer_phase,
                 wet_probability=wet_probability,
                 wet_day_precip_mm=13 + 3.5 * summer_phase - 0.5 * latitude_offset,
                 clear_sky_sunshine_h=0.94 * day_length_h,

@@ -10,6 +10,7 @@ from dev.demo.places import DEMO_ID_PREFIX, TRIAL_STATION_ID, Place, load_places
 from dev.demo.weather import Elements, generate_normals, generate_observations
 from minoribi.database import open_session
 from minoribi.imports.bulk_copy import copy_rows
+from minoribi.imports.observation_dates import refresh_observation_dates
 from minoribi.realtime.publish import publish_weather_change
 from minoribi.weather.models import DailyObservation, StationRecord
 
@@ -52,6 +53,7 @@ def seed_demo_data(engine: Engine, today: date, places: Sequence[Place] | None =
         copy_rows(session, "daily_observation", OBSERVATION_COLUMN_TYPES, rows)
         if new_places:
             session.execute(text("ANALYZE station, daily_normal, daily_observation"))
+        refresh_observation_dates(session)
         publish_weather_change(session)
 
 

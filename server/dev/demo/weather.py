@@ -81,8 +81,9 @@ def _draw_elements(
     precip_mm = -math.log(min(wet_quantile, 1)) * climate.wet_day_precip_mm
     clear_fraction = max(1 - cloudiness / climate.overcast_cloudiness, 0)
     sunshine_h = climate.clear_sky_sunshine_h * clear_fraction**SUNSHINE_EXPONENT
+    anomaly_c = climate.variability * (regional_day.anomaly_c + random.uniform(-0.6, 0.6))
     return _build_elements(
-        mean_c=climate.mean_c + regional_day.anomaly_c + random.uniform(-0.6, 0.6),
+        mean_c=climate.mean_c + anomaly_c,
         diurnal_range_c=climate.diurnal_range_c * (1.45 - 0.9 * cloudiness),
         # Rain gauges tip every 0.5 mm.
         precip_mm=round(precip_mm * 2) / 2,
