@@ -1,5 +1,5 @@
-const FULL_WIDTH_ASCII_PATTERN = /[！-～]/g;
-const FULL_WIDTH_OFFSET = 0xfee0;
+import { toHalfWidthAscii } from './text';
+
 /** Hyphens, dashes, U+2212 and the long-vowel marks that a Japanese keyboard types for "-". */
 const MINUS_PATTERN = /[‐-―−ーｰ]/g;
 const DECIMAL_PATTERN = /^[+-]?(?:(?:\d+|[1-9]\d{0,2}(?:,\d{3})+)(?:\.\d*)?|\.\d+)$/;
@@ -17,11 +17,7 @@ const MILLI_SCALE = 1000;
 export function parseTypedNumber(text: string): number | null {
   const trimmedText = text.trim();
   if (trimmedText.length > MAX_TYPED_LENGTH) return null;
-  const asciiText = trimmedText
-    .replace(FULL_WIDTH_ASCII_PATTERN, (character) =>
-      String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
-    )
-    .replace(MINUS_PATTERN, '-');
+  const asciiText = toHalfWidthAscii(trimmedText).replace(MINUS_PATTERN, '-');
   if (!DECIMAL_PATTERN.test(asciiText)) return null;
   return removeNegativeZero(Number(asciiText.replace(/,/g, '')));
 }
@@ -35,24 +31,6 @@ export function roundDecimal(value: number, decimalCount = 1): number {
   const scale = 10 ** decimalCount;
   const scaledMagnitude = Math.round(Math.abs(value) * ROUNDING_SCALE) / (ROUNDING_SCALE / scale);
   return removeNegativeZero((Math.sign(value) * Math.round(scaledMagnitude)) / scale);
-}
-
-/** Formats with thousands separators and a fixed number of decimals: "1,004.6", never "-0.0". */
-export function formatDecimal(value: number, decimalCount = 1): string {
-  return roundDecimal(value, decimalCount)
-    .toFixed(decimalCount)
-    .replace(/\d+/, (digits) => digits.replace(/\B(?=(?:\d{3})+$)/g, ','));
-}
-
-/** Formats a value that the user chose, without trailing zeros: "1,000", "10.5". */
-export function formatExact(value: number): string {
-  return formatDecimal(value, 3).replace(/\.?0+$/, '');
-}
-
-/** Formats a difference or an offset: "+1.2", "-0.6", "0.0". */
-export function formatSigned(value: number, decimalCount = 1): string {
-  const sign = roundDecimal(value, decimalCount) > 0 ? '+' : '';
-  return sign + formatDecimal(value, decimalCount);
 }
 
 /** Converts to an integer count of thousandths, which sums without rounding error. */
