@@ -15,11 +15,12 @@ from minoribi.api.request_log import RequestLogMiddleware
 from minoribi.billing.router import router as billing_router
 from minoribi.billing.verifiers import StoreVerifiers
 from minoribi.clock import Clock
-from minoribi.database import create_database_engine
+from minoribi.database import create_database_engine, create_read_engine
 from minoribi.imports.router import router as imports_router
 from minoribi.jobs.job import JobQueue
 from minoribi.mail.mailer import Mailer
 from minoribi.pages.router import router as pages_router
+from minoribi.realtime.hub import UpdateHub
 from minoribi.realtime.router import router as realtime_router
 from minoribi.schemas import ErrorBody
 from minoribi.settings import Settings
@@ -60,6 +61,8 @@ def create_app(
         clock=clock,
         job_queue=job_queue,
         session_semaphore=asyncio.Semaphore(settings.database.database_pool_size),
+        read_engine=create_read_engine(settings.database),
+        update_hub=UpdateHub(settings.database),
     )
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
@@ -85,5 +88,7 @@ def create_routed_app() -> FastAPI:
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
-    yield
+    async with context.update_hub.run_listener():
+        yield
+    await context.read_engine.dispose()
     context.engine.dispose()

@@ -1,12 +1,22 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Any
 
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings
 from sqlalchemy import URL, Engine, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import Session, create_engine
 
 CONNECT_TIMEOUT_SECONDS = 5
+
+# The keepalives detect, within a minute, a server that vanished without closing its connections.
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "keepalives_count": 3,
+}
 
 
 class DatabaseSettings(BaseSettings):
@@ -33,7 +43,20 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         pool_pre_ping=True,
         # Keeps e-mail addresses and hashes out of logged exceptions.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_OPTIONS,
+    )
+
+
+def create_read_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """Create the engine for single-statement reads, which need no thread and no transaction."""
+    return create_async_engine(
+        settings.sqlalchemy_url,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        isolation_level="AUTOCOMMIT",
+        connect_args=CONNECTION_OPTIONS,
     )
 
 

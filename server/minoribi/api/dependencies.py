@@ -7,16 +7,20 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.concurrency import contextmanager_in_threadpool
 from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import Session
 
 from minoribi.database import open_session
 from minoribi.jobs.job import JobContext, JobQueue
+from minoribi.realtime.hub import UpdateHub
 
 
 @dataclass(frozen=True)
 class AppContext(JobContext):
     job_queue: JobQueue
     session_semaphore: asyncio.Semaphore
+    read_engine: AsyncEngine
+    update_hub: UpdateHub
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
