@@ -1,0 +1,36 @@
+import fc from 'fast-check';
+
+import type { BarLayer, LineLayer } from '@/components/charts/chartLayer';
+import { createPlotFrame } from '@/components/charts/geometry/plotFrame';
+import type { DailyColumn } from '@/domain/weather';
+
+/** 1 to 731 days of one-decimal values with gaps. */
+export function dailyValuesArbitrary(minimum: number, maximum: number) {
+  const valueArbitrary = fc
+    .integer({ min: minimum * 10, max: maximum * 10 })
+    .map((tenths) => tenths / 10);
+  const dayArbitrary = fc.option(valueArbitrary, { freq: 4 });
+  return fc.oneof(
+    fc.array(dayArbitrary, { minLength: 1, maxLength: 10 }),
+    fc.array(dayArbitrary, { minLength: 1, maxLength: 731, size: 'max' }),
+  );
+}
+
+export function createLineLayer(values: DailyColumn): LineLayer {
+  return { kind: 'line', values, color: 'red', variant: 'solid' };
+}
+
+export function createBarLayer(values: DailyColumn): BarLayer {
+  return { kind: 'bars', values, color: 'blue' };
+}
+
+export function createFrame(dayCount: number, width = 326, fontSize = 12) {
+  return createPlotFrame({
+    width,
+    plotHeight: 100,
+    fontSize,
+    dayCount,
+    valueDomain: [0, 100],
+    valueLabels: [],
+  });
+}
