@@ -10,7 +10,7 @@ down_revision = "0002"
 def upgrade() -> None:
     op.create_table(
         "entitlement",
-        sa.Column("source", sa.String(16), primary_key=True),
+        sa.Column("source", sa.String(32), primary_key=True),
         sa.Column("receipt_ref", sa.String(), primary_key=True),
         sa.Column(
             "user_id",
@@ -19,7 +19,7 @@ def upgrade() -> None:
             nullable=False,
             index=True,
         ),
-        sa.Column("scope", sa.String(16), nullable=False),
+        sa.Column("scope", sa.String(32), nullable=False),
         sa.Column("prefecture_codes", sa.ARRAY(sa.Integer()), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("checked_at", sa.DateTime(timezone=True)),

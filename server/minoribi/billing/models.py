@@ -2,9 +2,10 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, DateTime, Enum, Integer
+from sqlalchemy import ARRAY, DateTime, Integer
 from sqlmodel import Field, SQLModel
 
+from minoribi.accounts.models import create_enum_type
 from minoribi.billing.products import Scope
 
 
@@ -18,16 +19,6 @@ class EntitlementStatus(StrEnum):
     ACTIVE = "active"
     EXPIRED = "expired"
     REVOKED = "revoked"
-
-
-def create_enum_type(enum_class: type[StrEnum]) -> Enum:
-    """Store members by value in a varchar, so that a new member needs no migration."""
-    return Enum(
-        enum_class,
-        native_enum=False,
-        length=16,
-        values_callable=lambda members: [member.value for member in members],
-    )
 
 
 class EntitlementRecord(SQLModel, table=True):

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from minoribi.accounts.dependencies import CurrentUser
+from minoribi.accounts.dependencies import CurrentUser, CurrentUserId
 from minoribi.api.dependencies import Context, DatabaseSession, RequestTime
 from minoribi.billing.prefecture_choice import read_prefecture_choice, save_prefecture_choice
 from minoribi.billing.schemas import (
@@ -23,20 +23,20 @@ router = APIRouter(tags=["billing"])
 
 
 @router.get("/entitlement")
-def get_entitlement(user: CurrentUser, context: Context) -> Entitlement | None:
-    recheck_lapsed_subscriptions(context, user.id)
+def get_entitlement(user_id: CurrentUserId, context: Context) -> Entitlement | None:
+    recheck_lapsed_subscriptions(context, user_id)
     with open_session(context.engine) as session:
-        return get_effective_entitlement(session, user.id, context.clock())
+        return get_effective_entitlement(session, user_id, context.clock())
 
 
 @router.post("/purchases/verify")
 def verify_purchase(
-    purchase: PurchaseReceipt, user: CurrentUser, context: Context
+    purchase: PurchaseReceipt, user_id: CurrentUserId, context: Context
 ) -> Entitlement | None:
     """Verify a receipt with its store and answer once the entitlement is committed."""
-    redeem_receipt(context, user.id, purchase.store, purchase.receipt)
+    redeem_receipt(context, user_id, purchase.store, purchase.receipt)
     with open_session(context.engine) as session:
-        return get_effective_entitlement(session, user.id, context.clock())
+        return get_effective_entitlement(session, user_id, context.clock())
 
 
 @router.get("/prefecture-choice")

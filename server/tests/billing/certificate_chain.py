@@ -79,4 +79,5 @@ class CertificateChain:
     def sign_payload(self, payload):
         certificates = [self.leaf, self.intermediate, self.root]
         header = {"x5c": [b64encode(certificate).decode() for certificate in certificates]}
-        return jwt.encode(payload, self.leaf_key, algorithm="ES256", headers=header)
+        signing_key = jwt.Key.load(self.leaf_key, "ES256")
+        return jwt.encode(payload, signing_key, algorithm="ES256", headers=header)

@@ -2,7 +2,6 @@
 
 import json
 import re
-from datetime import timedelta
 from itertools import count
 from uuid import uuid4
 
@@ -11,6 +10,7 @@ from appstoreserverlibrary.models.Status import Status
 
 from minoribi.billing.app_store import AppStoreVerifier
 from tests.billing.certificate_chain import CertificateChain, generate_key, serialize_key
+from tests.billing.customer import PERIOD
 
 BUNDLE_ID = "com.example.minoribi"
 APP_APPLE_ID = 1234
@@ -48,7 +48,7 @@ class MockAppStore:
         )
 
     def buy(self, user_id, plan="all", **fields):
-        """Start a one-year period now and return its signed transaction."""
+        """Start a period now and return its signed transaction."""
         now = self._clock()
         self.status = Status.ACTIVE
         self.transaction = {
@@ -59,7 +59,7 @@ class MockAppStore:
             "productId": f"minoribi.{plan}.yearly",
             "appAccountToken": user_id and str(user_id),
             "purchaseDate": to_milliseconds(now),
-            "expiresDate": to_milliseconds(now + timedelta(days=365)),
+            "expiresDate": to_milliseconds(now + PERIOD),
             "signedDate": to_milliseconds(now),
             **fields,
         }
@@ -92,7 +92,8 @@ class MockAppStore:
         if self.failure:
             return self.failure, {}, ""
         token = request.headers["Authorization"].removeprefix("Bearer ")
-        jwt.decode(token, self._api_key.public_key(), ["ES256"], audience="appstoreconnect-v1")
+        public_key = jwt.Key.load(self._api_key.public_key(), "ES256")
+        jwt.decode(token, public_key, ["ES256"], audience="appstoreconnect-v1")
         environment = self.transaction["environment"]
         path = f"/inApps/v1/subscriptions/{ORIGINAL_TRANSACTION_ID}"
         if request.url != f"https://{API_HOSTS[environment]}{path}":

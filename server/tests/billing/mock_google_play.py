@@ -2,13 +2,13 @@
 
 import json
 import re
-from datetime import timedelta
 from functools import cache
 
 from cryptography.hazmat.primitives.asymmetric import rsa
 
 from minoribi.billing.google_play import GooglePlayVerifier
 from tests.billing.certificate_chain import serialize_key
+from tests.billing.customer import PERIOD
 
 PACKAGE_NAME = "com.example.minoribi"
 TOKEN_URL = "https://oauth.invalid/token"
@@ -50,7 +50,7 @@ class MockGooglePlay:
         )
 
     def buy(self, user_id, plan="all", **fields):
-        """Start a one-year subscription now and return its purchase token."""
+        """Start a subscription now and return its purchase token."""
         token = f"token-{len(self.purchases)}.AO-J1_x"
         self.purchases[token] = {
             "subscriptionState": "SUBSCRIPTION_STATE_ACTIVE",
@@ -67,7 +67,7 @@ class MockGooglePlay:
         return token
 
     def renew(self, token):
-        expires_at = self._clock() + timedelta(days=365)
+        expires_at = self._clock() + PERIOD
         self.purchases[token]["lineItems"][0]["expiryTime"] = expires_at.isoformat()
 
     def set_state(self, token, state):
