@@ -10,7 +10,7 @@ const LAYERS = [
   ['components'],
   ['hooks'],
   ['store', 'contexts'],
-  ['services'],
+  ['services', 'utils'],
   ['domain', 'constants', 'locales'],
 ];
 
@@ -31,7 +31,14 @@ const BARREL_MODULES = [
   '@expo-google-fonts/bricolage-grotesque',
 ];
 
-const METHODS_MISSING_IN_HERMES = ['toSorted', 'toReversed', 'toSpliced', 'groupBy', 'normalize', 'formatToParts'];
+const METHODS_MISSING_IN_HERMES = [
+  'toSorted',
+  'toReversed',
+  'toSpliced',
+  'groupBy',
+  'normalize',
+  'formatToParts',
+];
 
 module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', 'ios', 'android', 'services/api/generated.ts']),
@@ -45,7 +52,10 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         { paths: BARREL_MODULES.map((name) => ({ name, allowTypeImports: true })) },
@@ -53,15 +63,21 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['{app,components,hooks,store,contexts,services,domain,constants,locales}/**'],
+    files: ['{app,components,hooks,store,contexts,services,domain,constants,locales,utils}/**'],
     rules: {
-      '@typescript-eslint/explicit-module-boundary-types': 'error',
       'no-restricted-globals': ['error', '__DEV__', 'structuredClone'],
       'no-restricted-properties': [
         'error',
-        ...METHODS_MISSING_IN_HERMES.map((property) => ({ property, message: 'Hermes does not provide it on every platform.' })),
+        ...METHODS_MISSING_IN_HERMES.map((property) => ({
+          property,
+          message: 'Hermes does not provide it on every platform.',
+        })),
       ],
     },
+  },
+  {
+    files: ['{app,components,hooks,store,services,domain,utils}/**/*.ts'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {
     files: ['domain/**'],
