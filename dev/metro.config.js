@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// This directory is its own Expo project, and the app's source is in its parent.
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.blockList = [config.resolver.blockList, /[\\/]\.venv[\\/]/].flat();
+
+module.exports = config;

@@ -1,0 +1,60 @@
+import { configureStore, type Store } from '@reduxjs/toolkit';
+import { type Persistor, persistStore } from 'redux-persist';
+
+import type { Adapters } from '@/services/adapters';
+import { baseApi } from '@/services/api/baseApi';
+import { ResponseCache } from '@/services/cache/responseCache';
+import type { Services } from '@/services/services';
+import { getKeyStationId } from '@/services/weather/resources';
+import { weatherApi } from '@/services/weather/weatherApi';
+
+import { deviceChanged } from './deviceSlice';
+import { readDeviceSettings } from './deviceThunks';
+import { createListeners } from './listeners';
+import { createUserDataStorage } from './persistence';
+import { createRootReducer } from './rootReducer';
+import { selectSavedStationIds } from './savedSimulations/selectors';
+import { refreshEntitlement, restoreSession, syncAccount } from './sessionThunks';
+import type { AppDispatch, RootState } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+function waitForRehydration(store: Store): Promise<Persistor> {
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, () => resolve(persistor));
+  });
+}
+
+/** Resolves once the stored state and the session token have been read, without the network. */
+export async function createAppStore(adapters: Adapters): Promise<AppStore> {
+  const responseCache = new ResponseCache((key) => {
+    const stationId = getKeyStationId(key);
+    return stationId === null || selectSavedStationIds(store.getState()).includes(stationId);
+  });
+  const services: Services = { adapters, responseCache };
+
+  function reportWriteError(error: Error): void {
+    if (!store.getState().device.isStorageFull) adapters.crashReporter.recordError(error);
+    store.dispatch(deviceChanged({ isStorageFull: true }));
+  }
+
+  const store: AppStore = configureStore({
+    reducer: createRootReducer(createUserDataStorage(responseCache), reportWriteError),
+    middleware: (getDefaultMiddleware) =>
+      // Both checks walk years of daily values on every action, and redux-persist fails one.
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(createListeners())
+        .concat(baseApi.middleware, weatherApi.middleware),
+  });
+
+  store.dispatch(readDeviceSettings());
+  await waitForRehydration(store);
+  await store.dispatch(restoreSession());
+  void store.dispatch(refreshEntitlement());
+  void store.dispatch(syncAccount());
+  return store;
+}

@@ -1,0 +1,33 @@
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import type { Storage } from 'redux-persist';
+
+import { baseApi } from '@/services/api/baseApi';
+import { weatherApi } from '@/services/weather/weatherApi';
+
+import { deviceReducer } from './deviceSlice';
+import { type PersistedFormat, persistSlice } from './persistence';
+import { savedSimulationsFormat, savedSimulationsReducer } from './savedSimulations/slice';
+import { searchReducer } from './searchSlice';
+import { sessionFormat, sessionReducer } from './sessionSlice';
+import { settingsFormat, settingsReducer } from './settingsSlice';
+import { stationFormat, stationReducer } from './stationSlice';
+import { usageEventsFormat, usageEventsReducer } from './usageEventsSlice';
+
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from it.
+export function createRootReducer(storage: Storage, onWriteError: (error: Error) => void) {
+  function persist<State>(reducer: Reducer<State>, format: PersistedFormat<State>): Reducer<State> {
+    return persistSlice(reducer, format, storage, onWriteError);
+  }
+
+  return combineReducers({
+    settings: persist(settingsReducer, settingsFormat),
+    session: persist(sessionReducer, sessionFormat),
+    station: persist(stationReducer, stationFormat),
+    savedSimulations: persist(savedSimulationsReducer, savedSimulationsFormat),
+    usageEvents: persist(usageEventsReducer, usageEventsFormat),
+    device: deviceReducer,
+    search: searchReducer,
+    [baseApi.reducerPath]: baseApi.reducer,
+    [weatherApi.reducerPath]: weatherApi.reducer,
+  });
+}
