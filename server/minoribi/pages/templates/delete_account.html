@@ -11,7 +11,7 @@
   {{ render_field("password", texts.fields.password, "password", "current-password", error=errors.get("password")) }}
   <label class="checkbox"><input type="checkbox" required>{{ texts.delete_account.acknowledgement }}</label>
   <button class="button danger">{{ texts.delete_account.action }}</button>
-  <nav><a href="{{ base_url }}/auth/forgot-password?lang={{ language }}">{{ texts.delete_account.forgot_password }}</a></nav>
+  <nav><a href="../auth/forgot-password?lang={{ language }}">{{ texts.delete_account.forgot_password }}</a></nav>
 </form>
-<section class="card">{% include "operator.html" %}</section>
+{% include "operator.html" %}
 {% endblock %}

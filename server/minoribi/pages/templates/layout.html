@@ -15,9 +15,9 @@
   </header>
   <main>{% block content %}{% endblock %}</main>
   <nav>
-    <a href="{{ base_url }}/legal/terms?lang={{ language }}">{{ texts.terms.title }}</a>
-    <a href="{{ base_url }}/legal/privacy?lang={{ language }}">{{ texts.privacy.title }}</a>
-    <a href="{{ base_url }}/legal/delete-account?lang={{ language }}">{{ texts.delete_account.title }}</a>
+    <a href="../legal/terms?lang={{ language }}">{{ texts.terms.title }}</a>
+    <a href="../legal/privacy?lang={{ language }}">{{ texts.privacy.title }}</a>
+    <a href="../legal/delete-account?lang={{ language }}">{{ texts.delete_account.title }}</a>
   </nav>
 </body>
 </html>

@@ -4,5 +4,5 @@
 <h1>{{ texts[document].title }}</h1>
 <p class="lead">{{ texts[document].revision }}</p>
 <article class="card">{% include language ~ "/" ~ document ~ ".html" %}</article>
-<section class="card">{% include "operator.html" %}</section>
+{% include "operator.html" %}
 {% endblock %}

@@ -7,8 +7,8 @@
   {{ render_icon(icon) }}
   <h1>{{ status.title }}</h1>
   <p class="lead">{{ status.body }}</p>
-  {% if action_path is defined %}
-  <a class="button" href="{{ base_url }}{{ action_path }}?lang={{ language }}">{{ status.action }}</a>
+  {% if action_path | default(none) %}
+  <a class="button" href="..{{ action_path }}?lang={{ language }}">{{ status.action }}</a>
   {% endif %}
 </section>
 {% endblock %}

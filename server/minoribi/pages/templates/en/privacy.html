@@ -29,7 +29,7 @@
 <p>Connections are encrypted, and your sign-in is kept in your phone’s protected storage.</p>
 
 <h2>6. Access, correction and deletion</h2>
-<p>You can delete your account at any time in the app or on the <a href="{{ base_url }}/legal/delete-account?lang=en">deletion page</a>, which also lists what remains afterwards. To see or correct your information, stop its use or make a complaint, write to the contact below.</p>
+<p>You can delete your account at any time in the app or on the <a href="../legal/delete-account?lang=en">deletion page</a>, which also lists what remains afterwards. To see or correct your information, stop its use or make a complaint, write to the contact below.</p>
 
 <h2>7. Changes</h2>
 <p>Changes to this policy are announced on this page with their effective date.</p>

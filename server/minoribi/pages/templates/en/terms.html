@@ -7,7 +7,7 @@
 <p>Results rest on observations and climatological normals. They are not a weather forecast. Crops and pests develop differently with the field and the year’s weather, so check your field before you decide to harvest or spray. Observations can have gaps and may be corrected later.</p>
 
 <h2>3. Your account</h2>
-<p>Sign up with an e-mail address that you can receive mail at, and keep your password to yourself. You can <a href="{{ base_url }}/legal/delete-account?lang=en">delete your account</a> at any time.</p>
+<p>Sign up with an e-mail address that you can receive mail at, and keep your password to yourself. You can <a href="../legal/delete-account?lang=en">delete your account</a> at any time.</p>
 
 <h2>4. Paid plans</h2>
 <ol>
@@ -21,7 +21,7 @@
 <p>Do not use another person’s account, bypass access limits, overload our servers, download in bulk or resell the data, or break the law. We may suspend an account that does.</p>
 
 <h2>6. Your content</h2>
-<p>What you save remains yours. We handle it only to provide the service, as the <a href="{{ base_url }}/legal/privacy?lang=en">Privacy Policy</a> describes.</p>
+<p>What you save remains yours. We handle it only to provide the service, as the <a href="../legal/privacy?lang=en">Privacy Policy</a> describes.</p>
 
 <h2>7. Interruptions and changes</h2>
 <p>Maintenance or faults may interrupt the service. We give advance notice, with the effective date, before we end the service or change these terms.</p>
