@@ -8,13 +8,10 @@ import { trialStarted } from '@/store/sessionSlice';
 import { startSession } from '@/store/sessionThunks';
 import { languageChanged } from '@/store/settingsSlice';
 
+import { settle } from './settle';
 import { createTestDevice, flushPendingWork } from './testDevice';
 
-export async function settle() {
-  // Twice, because effects that the first render pass schedules start requests of their own.
-  await act(flushPendingWork);
-  await act(flushPendingWork);
-}
+export { settle };
 
 /** Presses a control by its accessible name, and waits for what that starts. */
 export async function press(name, role = 'button') {

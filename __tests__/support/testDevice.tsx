@@ -23,7 +23,7 @@ afterEach(() => {
 
 /** Lets responses, storage writes and the store's batched notifications complete. */
 export async function flushPendingWork() {
-  for (let round = 0; round < 10; round += 1) {
+  for (let round = 0; round < 5; round += 1) {
     await new Promise((resolve) => setImmediate(resolve));
     await jest.advanceTimersByTimeAsync(20);
   }
