@@ -21,11 +21,12 @@ def copy_rows(
     table_name: str,
     column_types: Mapping[str, str],
     rows: Iterable[Sequence[object]],
-) -> None:
-    """Stream `rows` into the table. `column_types` maps each column to its PostgreSQL type."""
+) -> int:
+    """Stream `rows` and return their count. `column_types` maps columns to PostgreSQL types."""
     statement = sql.SQL("COPY {} ({}) FROM STDIN (FORMAT binary)").format(
         sql.Identifier(table_name), sql.SQL(", ").join(map(sql.Identifier, column_types))
     )
+    row_count = 0
     remaining_rows = iter(rows)
     with get_driver_connection(session).cursor() as cursor:
         for first_row in remaining_rows:
@@ -33,3 +34,5 @@ def copy_rows(
                 copy.set_types(list(column_types.values()))
                 for row in chain([first_row], islice(remaining_rows, BATCH_ROW_COUNT - 1)):
                     copy.write_row(row)
+            row_count += cursor.rowcount
+    return row_count
