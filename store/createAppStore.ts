@@ -8,6 +8,7 @@ import type { Services } from '@/services/services';
 import { getKeyStationId } from '@/services/weather/resources';
 import { weatherApi } from '@/services/weather/weatherApi';
 
+import { createCrashReporting } from './crashReporting';
 import { deviceChanged } from './deviceSlice';
 import { readDeviceSettings } from './deviceThunks';
 import { createListeners } from './listeners';
@@ -47,7 +48,7 @@ export async function createAppStore(adapters: Adapters): Promise<AppStore> {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createListeners())
+        .prepend(createListeners(), createCrashReporting(adapters.crashReporter))
         .concat(baseApi.middleware, weatherApi.middleware),
   });
 

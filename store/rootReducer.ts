@@ -6,6 +6,7 @@ import { weatherApi } from '@/services/weather/weatherApi';
 
 import { deviceReducer } from './deviceSlice';
 import { type PersistedFormat, persistSlice } from './persistence';
+import { savedResultsFormat, savedResultsReducer } from './savedSimulations/resultsSlice';
 import { savedSimulationsFormat, savedSimulationsReducer } from './savedSimulations/slice';
 import { searchReducer } from './searchSlice';
 import { sessionFormat, sessionReducer } from './sessionSlice';
@@ -24,6 +25,7 @@ export function createRootReducer(storage: Storage, onWriteError: (error: Error)
     session: persist(sessionReducer, sessionFormat),
     station: persist(stationReducer, stationFormat),
     savedSimulations: persist(savedSimulationsReducer, savedSimulationsFormat),
+    savedResults: persist(savedResultsReducer, savedResultsFormat),
     usageEvents: persist(usageEventsReducer, usageEventsFormat),
     device: deviceReducer,
     search: searchReducer,

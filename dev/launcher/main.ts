@@ -1,6 +1,7 @@
 /** `npm run dev`: prepares the database, then runs the API and Expo until either one stops. */
 import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
 import { API_PORT } from '../apiPort';
@@ -23,12 +24,20 @@ function prepareDatabase(): void {
   if (status !== 0) process.exit(status ?? 1);
 }
 
+/** Links in the mail that the API prints must open on the phone too. */
+function getPublicUrl(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  const lanAddress = addresses.find((address) => address?.family === 'IPv4' && !address.internal);
+  return `http://${lanAddress?.address ?? 'localhost'}:${API_PORT}`;
+}
+
 function startApi(): ChildProcess {
   // A phone reaches the API over the local network, so it listens on every interface by default.
   const host = process.env.API_HOST ?? '0.0.0.0';
   const options = ['--host', host, '--port', String(API_PORT), '--reload'];
   return spawn(PYTHON_PATH, ['-m', 'uvicorn', 'dev.main:app', ...options], {
     cwd: SERVER_DIRECTORY,
+    env: { PUBLIC_URL: getPublicUrl(), ...process.env },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }
