@@ -21,9 +21,11 @@ export type SearchDataType = (typeof SEARCH_DATA_TYPES)[number];
 /** How a period is summarised: temperatures are averaged and amounts are added up. */
 export type Aggregation = 'mean' | 'total';
 
+type NonEmptyArray<Item> = [Item, ...Item[]];
+
 const DATA_TYPE_RULES: Record<
   SearchDataType,
-  { elements: WeatherElement[]; aggregation: Aggregation }
+  { elements: NonEmptyArray<WeatherElement>; aggregation: Aggregation }
 > = {
   mean: { elements: ['meanC'], aggregation: 'mean' },
   maxMin: { elements: ['maxC', 'minC'], aggregation: 'mean' },
@@ -48,7 +50,8 @@ export interface SearchResult {
   aggregation: Aggregation;
   range: DateRange;
   dates: IsoDate[];
-  series: SearchSeries[];
+  /** All in one unit. */
+  series: NonEmptyArray<SearchSeries>;
   /** Days on which every series has a value. */
   completeDayCount: number;
   /** The last day on which any series has a value. */
@@ -101,7 +104,7 @@ export function buildSearchResult(
   const { elements, aggregation } = DATA_TYPE_RULES[dataType];
   const { observations, normals, lastYearObservations } = weather;
   const dates = listDates(range);
-  const series = elements.map((element): SearchSeries => {
+  const createSeries = (element: WeatherElement): SearchSeries => {
     const values = listObservedValues(observations, element, range);
     const normalValues = discardIfEmpty(normals && listNormalValues(normals, element, range));
     return {
@@ -114,7 +117,12 @@ export function buildSearchResult(
       ),
       normalAggregate: getNormalAggregate(values, normalValues, aggregation),
     };
-  });
+  };
+  const [firstElement, ...otherElements] = elements;
+  const series: SearchResult['series'] = [
+    createSeries(firstElement),
+    ...otherElements.map(createSeries),
+  ];
   const observedDates = dates.filter((_, dayIndex) =>
     series.some(({ values }) => values[dayIndex] !== null),
   );
