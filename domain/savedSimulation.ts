@@ -1,6 +1,12 @@
 import * as valibot from 'valibot';
 
-import { getDayDifference, isValidDate } from './calendar';
+import {
+  type AccessEntitlement,
+  type AccessStation,
+  canUseStation,
+  isEntitlementActive,
+} from './access';
+import { getDayDifference, getJapanDate, type IsoDate, isValidDate } from './calendar';
 import { MAX_SIMULATION_DAYS, type SimulationInput, type SimulationResult } from './simulation';
 import type { SimulationSettings } from './simulationSettings';
 
@@ -38,10 +44,47 @@ export function validateName(text: string): NameError | null {
   return length > MAX_NAME_LENGTH ? 'tooLong' : null;
 }
 
-function hasPatternFields({ pattern, startDate, endDate, targetCD }: SimulationInput): boolean {
+export function hasPatternFields({
+  pattern,
+  startDate,
+  endDate,
+  targetCD,
+}: SimulationInput): boolean {
   if (pattern !== 1) return targetCD !== null && (pattern === 2 ? startDate : endDate) !== null;
   if (startDate === null || endDate === null) return false;
   return startDate <= endDate && getDayDifference(startDate, endDate) < MAX_SIMULATION_DAYS;
+}
+
+export function pickStoredResult({
+  status,
+  resultStart,
+  resultEnd,
+  resultTotal,
+}: StoredResult): StoredResult {
+  return { status, resultStart, resultEnd, resultTotal };
+}
+
+export type ReadOnlyReason = 'planExpired' | 'stationLocked';
+
+interface ReadOnlyContext {
+  /** Null while the station list is not loaded. */
+  station: AccessStation | null;
+  entitlement: (AccessEntitlement & { expiresAt: string }) | null;
+  /** A record that belongs to no account does not depend on the plan's expiry. */
+  isDeviceOnly: boolean;
+  today: IsoDate;
+}
+
+export function getReadOnlyReason(
+  { createdAt }: SavedSimulation,
+  { station, entitlement, isDeviceOnly, today }: ReadOnlyContext,
+): ReadOnlyReason | null {
+  if (entitlement && !isEntitlementActive(entitlement) && !isDeviceOnly) {
+    const expiresAt = Date.parse(entitlement.expiresAt);
+    // A refunded plan can keep a future expiresAt, which must not freeze what is saved afterwards.
+    if (Date.parse(createdAt) < expiresAt && getJapanDate(expiresAt) <= today) return 'planExpired';
+  }
+  return station && !canUseStation(station, entitlement) ? 'stationLocked' : null;
 }
 
 export const isoDateSchema = valibot.pipe(valibot.string(), valibot.check(isValidDate));

@@ -40,7 +40,7 @@ export function createSimulationRoutes(accounts: AccountStore): Routes {
 
   return {
     'GET /simulations': ({ token }) => ({
-      body: [...accounts.authenticate(token).simulationById.values()],
+      body: [...accounts.authenticate(token).simulationById.values()].reverse(),
     }),
 
     'POST /simulations': ({ token, body }) => {

@@ -1,0 +1,125 @@
+import { FlashList } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SPACING } from '@/constants/theme';
+import { useContentPadding } from '@/hooks/useContentPadding';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
+import { useTranslation } from '@/hooks/useTranslation';
+import { refreshHome } from '@/store/savedSimulations/syncThunks';
+
+import { ExportAllButton } from './ExportAllButton';
+import { FeatureTiles } from './FeatureTiles';
+import { LatestDayCard } from './LatestDayCard';
+import { SavedListPlaceholder } from './SavedListPlaceholder';
+import { SavedSimulationCard } from './SavedSimulationCard';
+import { SyncNotice } from './SyncNotice';
+import { UploadOffer } from './UploadOffer';
+import { type SavedListItem, useSavedListItems } from './useSavedListItems';
+
+/** Leaves room for the first match between the search field and the keyboard. */
+const SEARCH_RESULT_CLEARANCE = 160;
+/** A refreshed date re-sorts the rows, which must not scroll the list. */
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+function HomeScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={SEARCH_RESULT_CLEARANCE} />;
+}
+
+function FinishedToggle({
+  count,
+  isExpanded,
+  onPress,
+}: Omit<Extract<SavedListItem, { type: 'finishedToggle' }>, 'key'>) {
+  const { translate } = useTranslation();
+  return (
+    <ListCard>
+      <ListRow
+        title={translate('home.finished', { count })}
+        trailingIcon={isExpanded ? ChevronUp : ChevronDown}
+        isExpanded={isExpanded}
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}
+
+function renderItem({ item: { key, ...item } }: { item: SavedListItem }) {
+  return (
+    <View style={styles.row}>
+      {item.type === 'entry' ? (
+        <SavedSimulationCard entry={item.entry} />
+      ) : (
+        <FinishedToggle {...item} />
+      )}
+    </View>
+  );
+}
+
+/** All of Home's content, as one virtualised list. */
+export function HomeList() {
+  const { translate } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { items, entryCount, query, setQuery } = useSavedListItems();
+  const isStorageFull = useAppSelector((state) => state.device.isStorageFull);
+
+  const header = (
+    <View style={styles.header}>
+      {isStorageFull && <Notice tone="error" message={translate('home.sync.storageFull')} />}
+      <UploadOffer />
+      <LatestDayCard />
+      <FeatureTiles />
+      <View style={styles.heading}>
+        <View style={styles.title}>
+          <SectionHeading title={translate('home.savedTitle')} />
+        </View>
+        {entryCount > 0 && <ExportAllButton />}
+      </View>
+      <SyncNotice />
+      {query !== null && (
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={translate('home.searchPlaceholder')}
+        />
+      )}
+      {items.length === 0 && <SavedListPlaceholder isFiltered={entryCount > 0} />}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      ListHeaderComponent={header}
+      renderScrollComponent={HomeScrollView}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      contentContainerStyle={useContentPadding()}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={<PullToRefresh onRefresh={() => dispatch(refreshHome())} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.gap },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 44,
+    marginVertical: -SPACING.tight,
+  },
+  title: { flex: 1 },
+  row: { paddingTop: SPACING.gap },
+});
