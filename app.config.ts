@@ -1,12 +1,156 @@
+import { existsSync } from 'node:fs';
+
 import type { ExpoConfig } from 'expo/config';
 
-const config: ExpoConfig = {
-  name: 'Minoribi',
-  slug: 'minoribi',
-  version: '1.0.0',
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  extra: { apiBaseUrl: process.env.API_BASE_URL },
+import { version } from './package.json';
+
+const APP_IDENTIFIER = 'jp.minoribi.app';
+const SPLASH_BACKGROUND = '#0B0D0A';
+const NOTIFICATION_COLOR = '#3B6A0C';
+
+const LOCATION_PURPOSE = {
+  ja: '近くの観測地点を探すために現在地を使います。現在地が端末の外に送られることはありません。',
+  en: 'Your location is used to list the nearest weather stations. It never leaves this phone.',
 };
 
-export default config;
+/** The account, plan and diagnostics data that reaches the server or Crashlytics, by purpose. */
+const COLLECTED_DATA_PURPOSES = {
+  EmailAddress: ['AppFunctionality'],
+  UserID: ['AppFunctionality', 'Analytics'],
+  OtherUserContent: ['AppFunctionality'],
+  PurchaseHistory: ['AppFunctionality'],
+  ProductInteraction: ['Analytics'],
+  CrashData: ['AppFunctionality'],
+  OtherDiagnosticData: ['AppFunctionality'],
+};
+
+/** The union of the manifests of React Native and the native modules in use. */
+const ACCESSED_API_REASONS = {
+  UserDefaults: ['CA92.1'],
+  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  DiskSpace: ['E174.1', '85F4.1'],
+  SystemBootTime: ['35F9.1'],
+};
+
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyCollectedDataTypes: Object.entries(COLLECTED_DATA_PURPOSES).map(([type, purposes]) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: purposes.map(
+      (purpose) => `NSPrivacyCollectedDataTypePurpose${purpose}`,
+    ),
+  })),
+  NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+};
+
+const PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  // Firebase's Swift packages require dynamic linkage.
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+  ['expo-localization', { supportedLocales: ['ja', 'en'] }],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission: LOCATION_PURPOSE.ja,
+      locationAlwaysAndWhenInUsePermission: false,
+      locationAlwaysPermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  ['expo-notifications', { icon: './assets/notification-icon.png', color: NOTIFICATION_COLOR }],
+  ['expo-secure-store', { faceIDPermission: false }],
+  [
+    'expo-splash-screen',
+    { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: SPLASH_BACKGROUND },
+  ],
+];
+
+const FIREBASE_PLUGINS = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+
+type Environment = Record<string, string | undefined>;
+
+function isHttpsUrl(url: string | undefined): boolean {
+  return url !== undefined && URL.canParse(url) && new URL(url).protocol === 'https:';
+}
+
+export function createAppConfig(environment: Environment): ExpoConfig {
+  const apiBaseUrl = environment.API_BASE_URL?.replace(/\/+$/, '') || undefined;
+  const serviceFiles = {
+    ios: environment.GOOGLE_SERVICE_INFO_PLIST ?? './GoogleService-Info.plist',
+    android: environment.GOOGLE_SERVICES_JSON ?? './google-services.json',
+  };
+  const missingServiceFiles = Object.values(serviceFiles).filter((path) => !existsSync(path));
+  const hasFirebase = missingServiceFiles.length === 0;
+
+  // EAS sets EAS_BUILD_PROFILE on the machine that builds, where the service files are present.
+  const profile = environment.EAS_BUILD_PROFILE;
+  if (profile !== undefined && profile !== 'development') {
+    if (!isHttpsUrl(apiBaseUrl)) {
+      throw new Error(
+        `The ${profile} build requires an https:// API_BASE_URL, got ${apiBaseUrl ?? 'none'}.`,
+      );
+    }
+    if (!hasFirebase) {
+      throw new Error(
+        `The ${profile} build requires the Firebase service files; missing: ${missingServiceFiles.join(', ')}.`,
+      );
+    }
+  }
+
+  return {
+    name: 'Minoribi',
+    slug: 'minoribi',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    locales: {
+      ja: {
+        ios: {
+          CFBundleDisplayName: 'みのりび',
+          NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.ja,
+        },
+        android: { app_name: 'みのりび' },
+      },
+      en: {
+        ios: {
+          CFBundleDisplayName: 'Minoribi',
+          NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.en,
+        },
+        android: { app_name: 'Minoribi' },
+      },
+    },
+    ios: {
+      bundleIdentifier: APP_IDENTIFIER,
+      googleServicesFile: hasFirebase ? serviceFiles.ios : undefined,
+      config: { usesNonExemptEncryption: false },
+      privacyManifests: PRIVACY_MANIFEST,
+    },
+    android: {
+      package: APP_IDENTIFIER,
+      googleServicesFile: hasFirebase ? serviceFiles.android : undefined,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/monochrome-icon.png',
+        backgroundColor: SPLASH_BACKGROUND,
+      },
+      // Added by the template or a library, and never used.
+      blockedPermissions: [
+        'android.permission.ACCESS_FINE_LOCATION',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    // The Firebase plugins fail without both service files.
+    plugins: hasFirebase ? [...PLUGINS, ...FIREBASE_PLUGINS] : PLUGINS,
+    extra: { apiBaseUrl },
+  };
+}
+
+export default createAppConfig(process.env);

@@ -3,7 +3,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 
 import { getJapanDate, getJapanMidnight, getYear } from '../domain/calendar';
-import { toLocalNoon } from '../utils/localDate';
+import { toLocalNoon } from '../domain/localDate';
 import { formatCompactNumber, formatNumber, formatSignedNumber } from './formatNumber';
 import type { Language } from './types';
 

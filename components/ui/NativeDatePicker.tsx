@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { DatePickerProps } from '@/services/adapters';
-import { toLocalIsoDate, toLocalNoon } from '@/utils/localDate';
+import { toLocalIsoDate, toLocalNoon } from '@/domain/localDate';
 
 import { ConfirmationSheet } from './ConfirmationSheet';
 

@@ -30,6 +30,8 @@ export function TopBar({ title, stationId, trailingAction, logo }: TopBarProps) 
   // The picker and Plans are not in the navigator until the user has left Welcome.
   const hasStarted = useAppSelector((state) => state.session.hasStarted);
 
+  const isPicker = route.name === 'StationPicker' || route.name === 'RegionStations';
+
   // `pop` returns to a screen that is already open, so these two links cannot grow the stack.
   const openPicker = () =>
     navigation.navigate('StationPicker', { selectedStationId: stationId }, { pop: true });
@@ -58,7 +60,7 @@ export function TopBar({ title, stationId, trailingAction, logo }: TopBarProps) 
         </AppText>
         <StationLink
           stationId={stationId}
-          onPress={hasStarted && route.name !== 'StationPicker' ? openPicker : undefined}
+          onPress={hasStarted && !isPicker ? openPicker : undefined}
         />
       </View>
       <PlanBadge onPress={hasStarted && route.name !== 'Plans' ? openPlans : undefined} />

@@ -1,0 +1,28 @@
+import { screen } from '@testing-library/react-native';
+
+import { press, renderApp } from '../support/renderApp';
+
+test('trying without an account opens Home on the trial station', async () => {
+  await renderApp({ start: 'welcome' });
+
+  await press('Try without an account');
+
+  expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Station: Yokohama, Kanagawa' })).toBeOnTheScreen();
+});
+
+test('the station and the plan badge are not buttons before the user starts', async () => {
+  await renderApp({ start: 'welcome' });
+
+  expect(screen.getByText('Yokohama, Kanagawa')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Station|Plan): / })).toBeNull();
+});
+
+test('the language can be changed before starting', async () => {
+  await renderApp({ start: 'welcome' });
+
+  await press(/^Language/);
+  await press('日本語', 'radio');
+
+  expect(screen.getByRole('button', { name: '登録せずに試す' })).toBeOnTheScreen();
+});

@@ -1,0 +1,36 @@
+import Lock from 'lucide-react-native/icons/lock';
+
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { useAccess } from '@/hooks/useAccess';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+
+import type { RegionEntry } from './pickerItems';
+
+interface RegionRowProps {
+  entry: RegionEntry;
+  onPress: () => void;
+}
+
+export function RegionRow({ entry: { region, stations }, onPress }: RegionRowProps) {
+  const { translate } = useTranslation();
+  const { formatName } = useFormatters();
+  const { canUseStation } = useAccess();
+  const isLocked = !stations.some(canUseStation);
+  const name = formatName(region);
+  const stationCount = translate('stations.stationCount', { count: stations.length });
+
+  return (
+    <ListRow
+      testID={`region-${region.id}`}
+      title={name}
+      value={stationCount}
+      accessibilityLabel={[name, stationCount, isLocked && translate('stations.locked')]
+        .filter(Boolean)
+        .join(', ')}
+      trailing={isLocked && <Icon icon={Lock} size={16} color="muted" />}
+      onPress={onPress}
+    />
+  );
+}
