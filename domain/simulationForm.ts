@@ -33,8 +33,13 @@ const DEFAULT_PAST_DAY_COUNT = 21;
 const DEFAULT_FUTURE_DAY_COUNT = 60;
 const UNUSED_FIELD: ParsedNumber = { value: null, error: null };
 
-export type NumberFieldName =
-  'target' | 'secondTarget' | 'base' | 'upperCutoff' | 'fieldOffset' | 'forecastOffset';
+export const ADVANCED_FIELDS = [
+  'secondTarget',
+  'upperCutoff',
+  'fieldOffset',
+  'forecastOffset',
+] as const;
+export type NumberFieldName = 'target' | 'base' | (typeof ADVANCED_FIELDS)[number];
 
 /** The setup form as typed. A field that the pattern does not use keeps its value and is ignored. */
 export interface SimulationForm extends Record<NumberFieldName, string> {

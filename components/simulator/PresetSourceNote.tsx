@@ -1,0 +1,61 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement, ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { SIZES, SPACING } from '@/constants/theme';
+import { type Preset, PRESET_SOURCE_URLS } from '@/domain/presets';
+import { useToast } from '@/hooks/useToast';
+import { useTranslation } from '@/hooks/useTranslation';
+
+interface PresetSourceNoteProps {
+  preset: Preset;
+  /** Shown at the trailing edge of the source link. */
+  action?: ReactNode;
+}
+
+/** Where a preset's figure comes from, and the advice to confirm it in the field. */
+export function PresetSourceNote({ preset, action }: PresetSourceNoteProps): ReactElement {
+  const { translate } = useTranslation();
+  const showToast = useToast();
+
+  function openSource(): void {
+    Linking.openURL(PRESET_SOURCE_URLS[preset.source]).catch(() =>
+      showToast(translate('simulator.presets.sourceFailed')),
+    );
+  }
+
+  return (
+    <View style={styles.note}>
+      <AppText variant="secondary" color="muted">
+        {translate(`simulator.presets.${preset.isRoughGuide ? 'roughCaution' : 'caution'}`)}
+      </AppText>
+      <View style={styles.row}>
+        <Touchable role="link" onPress={openSource} style={styles.link}>
+          <AppText variant="secondaryStrong" color="accentText" style={styles.linkText}>
+            {translate('simulator.presets.source', {
+              source: translate(`simulator.presets.sources.${preset.source}`),
+            })}
+          </AppText>
+          <Icon icon={ExternalLink} size={14} color="accentText" />
+        </Touchable>
+        {action}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingTop: SPACING.gap },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  link: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACING.tight,
+    minHeight: SIZES.touchTarget,
+  },
+  linkText: { flexShrink: 1 },
+});

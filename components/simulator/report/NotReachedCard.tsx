@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SPACING } from '@/constants/theme';
+import type { SimulationResult } from '@/domain/simulation';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTranslation } from '@/hooks/useTranslation';
+
+interface NotReachedCardProps {
+  targetCD: number;
+  result: SimulationResult;
+}
+
+export function NotReachedCard({ targetCD, result }: NotReachedCardProps): ReactElement {
+  const { translate } = useTranslation();
+  const { formatCompactNumber, formatNumber } = useFormatters();
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="headline">
+        {translate('results.notReached.title')}
+      </AppText>
+      <AppText>
+        {translate('results.notReached.message', {
+          count: result.dailyValues.length,
+          total: formatNumber(result.resultTotal),
+          target: formatCompactNumber(targetCD),
+        })}
+      </AppText>
+      <ProgressBar
+        fraction={result.resultTotal / targetCD}
+        accessibilityLabel={translate('results.hero.progress')}
+      />
+      <AppText variant="secondary" color="muted">
+        {translate('results.notReached.advice')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.small } });

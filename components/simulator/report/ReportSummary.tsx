@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { CumulativeChartCard } from '../charts/CumulativeChartCard';
+import { DataNotices } from './DataNotices';
+import { LikelyRangeNote } from './LikelyRangeNote';
+import { NotReachedCard } from './NotReachedCard';
+import { OutlookTiles } from './OutlookTiles';
+import type { ReportPartProps } from './reportProps';
+import { ResultHero } from './ResultHero';
+import { TotalsCard } from './TotalsCard';
+
+/** Everything above the Graph/Table toggle. */
+export function ReportSummary({ run, report }: ReportPartProps): ReactElement {
+  const { input, result } = run;
+  const { ensemble } = report;
+  return (
+    <>
+      {result.status === 'notReached' && input.targetCD !== null ? (
+        <NotReachedCard targetCD={input.targetCD} result={result} />
+      ) : (
+        <ResultHero run={run} report={report} />
+      )}
+      <DataNotices run={run} report={report} />
+      <TotalsCard run={run} report={report} />
+      <OutlookTiles run={run} report={report} />
+      {ensemble && <LikelyRangeNote run={run} ensemble={ensemble} />}
+      <CumulativeChartCard
+        input={input}
+        result={result}
+        secondTargetCD={report.settings.secondTargetCD}
+        secondResult={report.secondResult}
+        band={ensemble?.band}
+        normalTotals={report.normalComparison?.runningTotals}
+        lastYearTotals={report.lastYearComparison?.runningTotals}
+      />
+    </>
+  );
+}

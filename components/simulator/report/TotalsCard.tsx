@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Statistic } from '@/components/ui/Statistic';
+import { SPACING } from '@/constants/theme';
+import { findPreset } from '@/domain/presets';
+import { useFormatters } from '@/hooks/useFormatters';
+import { usePresetTexts } from '@/hooks/usePresetTexts';
+import { useTranslation } from '@/hooks/useTranslation';
+
+import { useOptionTexts } from '../useOptionTexts';
+import type { ReportPartProps } from './reportProps';
+
+/** The resolved period and its total, above every setting that they depend on. */
+export function TotalsCard({
+  run: { result },
+  report: { settings },
+}: ReportPartProps): ReactElement {
+  const { translate } = useTranslation();
+  const { formatNumber, formatShortDate } = useFormatters();
+  const { formatPresetName } = usePresetTexts();
+  const optionTexts = useOptionTexts(settings);
+  const preset = findPreset(settings.presetId);
+  const settingTexts = [
+    ...(preset ? [formatPresetName(preset)] : []),
+    ...optionTexts,
+    ...(settings.isReferenceDateFixed
+      ? [
+          translate('simulator.options.referenceDate', {
+            date: formatShortDate(settings.referenceToday),
+          }),
+        ]
+      : []),
+  ];
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.statistics}>
+        <Statistic
+          testID="result-start"
+          style={styles.statistic}
+          label={translate('results.totals.start')}
+          value={formatShortDate(result.resultStart)}
+        />
+        <Statistic
+          testID="result-end"
+          style={styles.statistic}
+          label={translate('results.totals.end')}
+          value={result.resultEnd === null ? formatNumber(null) : formatShortDate(result.resultEnd)}
+        />
+        <Statistic
+          testID="result-total"
+          style={styles.statistic}
+          label={translate(
+            result.status === 'reached' ? 'results.totals.total' : 'results.totals.partialTotal',
+          )}
+          value={formatNumber(result.resultTotal)}
+          unit={translate('common.units.degreeDays')}
+        />
+      </View>
+      {settingTexts.length > 0 && (
+        <View testID="result-settings" style={styles.settings}>
+          {settingTexts.map((text) => (
+            <Badge key={text} label={text} style={styles.setting} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.gap },
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
+  statistic: { flexGrow: 1 },
+  settings: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  setting: { flexShrink: 1 },
+});

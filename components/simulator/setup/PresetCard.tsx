@@ -1,0 +1,65 @@
+import Wheat from 'lucide-react-native/icons/wheat';
+import CloseIcon from 'lucide-react-native/icons/x';
+import { type ReactElement, useState } from 'react';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { findPreset, type Preset } from '@/domain/presets';
+import { applyPreset } from '@/domain/simulationForm';
+import { usePresetTexts } from '@/hooks/usePresetTexts';
+import type { SimulationFormState } from '@/hooks/useSimulationForm';
+import { useToday } from '@/hooks/useToday';
+import { useTrackEvent } from '@/hooks/useTrackEvent';
+import { useTranslation } from '@/hooks/useTranslation';
+
+import { PresetSourceNote } from '../PresetSourceNote';
+import { PresetSheet } from './PresetSheet';
+
+export function PresetCard({ form, updateForm }: SimulationFormState): ReactElement {
+  const { translate } = useTranslation();
+  const { formatPresetName, formatPresetDetails } = usePresetTexts();
+  const today = useToday();
+  const trackEvent = useTrackEvent();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const preset = findPreset(form.presetId);
+
+  function choosePreset(chosenPreset: Preset): void {
+    updateForm(applyPreset(form, chosenPreset, today));
+    trackEvent('preset_selected');
+    setIsSheetVisible(false);
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon={Wheat}
+          title={preset ? formatPresetName(preset) : translate('simulator.presets.choose')}
+          subtitle={
+            preset ? formatPresetDetails(preset) : translate('simulator.presets.chooseSubtitle')
+          }
+          onPress={() => setIsSheetVisible(true)}
+        />
+        {preset && (
+          <PresetSourceNote
+            preset={preset}
+            action={
+              <IconButton
+                variant="plain"
+                icon={CloseIcon}
+                accessibilityLabel={translate('simulator.presets.clear')}
+                onPress={() => updateForm({ presetId: null })}
+              />
+            }
+          />
+        )}
+      </ListCard>
+      <PresetSheet
+        isVisible={isSheetVisible}
+        onChoose={choosePreset}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
