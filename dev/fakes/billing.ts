@@ -1,12 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 
-import type {
-  Billing,
-  PlanId,
-  PurchaseResult,
-  StoreName,
-  StorePurchase,
-} from '@/services/billing/billing';
+import type { PlanId, StoreName } from '@/domain/plans';
+import type { Billing, PurchaseResult, StorePurchase } from '@/services/billing/billing';
 
 export type FakePurchaseOutcome = 'succeed' | 'cancel' | 'fail' | 'pending';
 

@@ -1,6 +1,4 @@
-export type PlanId = 'prefecture' | 'all';
-
-export type StoreName = 'apple' | 'google';
+import type { PlanId, StoreName } from '@/domain/plans';
 
 /** Yearly prices, formatted by the store in the buyer's currency. */
 export type PlanPrices = Record<PlanId, string>;

@@ -1,8 +1,9 @@
 import { Platform } from 'react-native';
 
+import type { PlanId } from '@/domain/plans';
 import { requireStoreBillingModule } from '@/modules/store-billing';
 
-import type { Billing, PlanId } from './billing';
+import type { Billing } from './billing';
 
 /** The same ids in both stores. server/minoribi/billing/products.py maps them to scopes. */
 const PRODUCT_IDS: Record<PlanId, string> = {

@@ -1,0 +1,57 @@
+import { useEffect } from 'react';
+
+import { OpenPurchaseCard } from '@/components/plans/OpenPurchaseCard';
+import { PlanOptions } from '@/components/plans/PlanOptions';
+import { PlansFooter } from '@/components/plans/PlansFooter';
+import { PlanStatus } from '@/components/plans/PlanStatus';
+import { PlanTerms } from '@/components/plans/PlanTerms';
+import { PrefectureSettings } from '@/components/plans/PrefectureSettings';
+import { SubscriptionManagement } from '@/components/plans/SubscriptionManagement';
+import { Screen } from '@/components/ui/Screen';
+import { useAccess } from '@/hooks/useAccess';
+import type { ScreenProps } from '@/hooks/useAppNavigation';
+import { usePlanOffer } from '@/hooks/usePlanOffer';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
+import { useStation } from '@/hooks/useStation';
+import { useTranslation } from '@/hooks/useTranslation';
+import { isOpenOutcome, plansClosed } from '@/store/purchaseSlice';
+import { refreshEntitlement } from '@/store/sessionThunks';
+import { trackEvent } from '@/store/usageEventThunks';
+
+export function PlansScreen({ route }: ScreenProps<'Plans'>) {
+  const { translate } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { entitlement, isPaid, canUseStation } = useAccess();
+  const outcome = useAppSelector((state) => state.purchase.outcome);
+  const station = useStation(route.params?.stationId ?? null);
+  const requestedStation = station?.isTrial ? null : station;
+  const offer = usePlanOffer(requestedStation);
+  const isUnlocked = requestedStation !== null && canUseStation(requestedStation);
+  const subscription = isPaid ? entitlement?.subscription : null;
+
+  useEffect(() => {
+    dispatch(trackEvent('plans_viewed'));
+    void dispatch(refreshEntitlement());
+    return () => void dispatch(plansClosed());
+  }, [dispatch]);
+
+  return (
+    <Screen
+      title={translate('plans.title')}
+      onRefresh={() => dispatch(refreshEntitlement())}
+      footer={<PlansFooter offer={offer} unlockedStation={isUnlocked ? requestedStation : null} />}
+    >
+      <PlanStatus lockedStation={isUnlocked ? null : requestedStation} />
+      {subscription?.scope === 'prefecture' && (
+        <PrefectureSettings suggestedCode={requestedStation?.prefectureCode ?? null} />
+      )}
+      {subscription && <SubscriptionManagement store={subscription.store} />}
+      {isOpenOutcome(outcome) ? (
+        <OpenPurchaseCard status={outcome.status} />
+      ) : (
+        offer.planIds.length > 0 && !isUnlocked && <PlanOptions offer={offer} />
+      )}
+      <PlanTerms />
+    </Screen>
+  );
+}

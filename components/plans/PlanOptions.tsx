@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { LoadStateView } from '@/components/ui/LoadStateView';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+import type { PlanOffer } from '@/hooks/usePlanOffer';
+import { usePlanTexts } from '@/hooks/usePlanTexts';
+import { useStationCatalog } from '@/hooks/useStationCatalog';
+import { useTranslation } from '@/hooks/useTranslation';
+
+import { PlanCard } from './PlanCard';
+import { PrefectureField } from './PrefectureField';
+
+export function PlanOptions({ offer }: { offer: PlanOffer }) {
+  const { translate } = useTranslation();
+  const { storeName } = usePlanTexts();
+  const catalogState = useStationCatalog();
+  const prefectureField =
+    catalogState.status === 'ready' ? (
+      <PrefectureField
+        label={translate('plans.prefecture.label')}
+        value={offer.prefectureCode}
+        onChange={offer.selectPrefecture}
+      />
+    ) : (
+      <LoadStateView
+        state={catalogState}
+        skeleton={<Skeleton height={SIZES.field} radius={RADII.field} />}
+      />
+    );
+
+  return (
+    <>
+      {offer.isUpgrade && <SectionHeading title={translate('plans.upgradeHeading')} />}
+      {offer.hasFailed && (
+        <Notice
+          tone="warning"
+          title={translate('plans.pricesFailedTitle')}
+          message={translate('plans.pricesFailed', { store: storeName })}
+          action={{ label: translate('common.retry'), onPress: offer.retry }}
+        />
+      )}
+      <View role="radiogroup" aria-label={translate('plans.title')} style={styles.cards}>
+        {offer.planIds.map((planId) => (
+          <PlanCard
+            key={planId}
+            planId={planId}
+            price={offer.prices?.[planId]}
+            isPriceLoading={!offer.prices && !offer.hasFailed}
+            isSelected={planId === offer.selectedPlanId}
+            onSelect={() => offer.selectPlan(planId)}
+          >
+            {planId === 'prefecture' && planId === offer.selectedPlanId && prefectureField}
+          </PlanCard>
+        ))}
+      </View>
+      {offer.isUpgrade && (
+        <AppText variant="caption" color="muted" style={styles.terms}>
+          {translate('plans.upgradeTerms')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACING.gap },
+  terms: { paddingHorizontal: SPACING.tight },
+});

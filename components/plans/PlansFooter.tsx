@@ -1,0 +1,94 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+
+import { Button } from '@/components/ui/Button';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { PlanOffer } from '@/hooks/usePlanOffer';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useUser } from '@/hooks/useUser';
+import type { Station } from '@/services/api/generated';
+import { isOpenOutcome } from '@/store/purchaseSlice';
+import { buyPlan, restorePurchases } from '@/store/purchaseThunks';
+import { chooseStation } from '@/store/sessionThunks';
+
+import { OutcomeNote } from './OutcomeNote';
+
+const STATION_PICKER_ROUTES = ['StationPicker', 'RegionStations', 'Plans'];
+
+interface PlansFooterProps {
+  offer: PlanOffer;
+  /** The station that the user asked for, once the plan opens it. */
+  unlockedStation: Station | null;
+}
+
+export function PlansFooter({ offer, unlockedStation }: PlansFooterProps) {
+  const { translate } = useTranslation();
+  const { formatName } = useFormatters();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const { operation, outcome } = useAppSelector((state) => state.purchase);
+
+  /** Finishes the choice that the lock interrupted, and returns to the screen that asked for it. */
+  function openStation(station: Station) {
+    if (!navigation.isFocused()) return;
+    const routeNames = navigation.getState().routes.map((route) => route.name);
+    const popCount = routeNames
+      .reverse()
+      .findIndex((name) => !STATION_PICKER_ROUTES.includes(name));
+    dispatch(chooseStation(station.id));
+    navigation.pop(popCount);
+  }
+
+  function renderMainButton() {
+    if (unlockedStation) {
+      return (
+        <Button
+          icon={MapPin}
+          label={translate('plans.openStation', { station: formatName(unlockedStation) })}
+          onPress={() => openStation(unlockedStation)}
+        />
+      );
+    }
+    if (!user) {
+      return (
+        <Button
+          label={translate('plans.signInToBuy')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      );
+    }
+    if (!offer.selectedPlanId || isOpenOutcome(outcome)) return null;
+    const { order } = offer;
+    const price = offer.prices?.[offer.selectedPlanId];
+    const labelKey = offer.isUpgrade ? 'plans.upgrade' : 'plans.buy';
+    return (
+      <Button
+        variant={
+          outcome?.status === 'purchased' || outcome?.status === 'restored'
+            ? 'secondary'
+            : 'primary'
+        }
+        label={price ? translate(labelKey, { price }) : translate('plans.buyWithoutPrice')}
+        isDisabled={!price || !order || operation === 'restore'}
+        isBusy={operation === 'buy'}
+        onPress={() => order && void dispatch(buyPlan(order))}
+      />
+    );
+  }
+
+  return (
+    <>
+      {outcome && !isOpenOutcome(outcome) && <OutcomeNote outcome={outcome} />}
+      {renderMainButton()}
+      <Button
+        variant="text"
+        label={translate('plans.restore')}
+        isDisabled={operation === 'buy'}
+        isBusy={operation === 'restore'}
+        onPress={() => (user ? void dispatch(restorePurchases()) : navigation.navigate('SignIn'))}
+      />
+    </>
+  );
+}

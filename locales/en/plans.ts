@@ -1,0 +1,93 @@
+import type { plans as source } from '../ja/plans';
+import type { Translation } from '../types';
+
+export const plans: Translation<typeof source> = {
+  title: 'Plans',
+  headline: 'Closer to your field,\ncloser to the day.',
+  benefits: {
+    stations: 'Every station in the area you choose',
+    plots: 'Save each plot with its own station',
+  },
+  lockedStation: '%{station} opens with a plan.',
+  uncoveredStation: '%{station} is not in your current plan.',
+  openStation: 'Use %{station}',
+  names: { prefecture: 'Prefecture plan', all: 'All-prefecture plan' },
+  descriptions: { prefecture: 'One prefecture', all: 'All 47 prefectures' },
+  stores: { apple: 'App Store', google: 'Google Play' },
+  perYear: '/year',
+  yearlyPrice: '%{price} a year',
+  buy: 'Buy for %{price} a year',
+  buyWithoutPrice: 'Buy',
+  upgrade: 'Upgrade for %{price} a year',
+  upgradeHeading: 'Upgrade',
+  upgradeTerms: 'The upgrade starts at once, and the store credits the rest of your current plan.',
+  signInToBuy: 'Sign in to buy',
+  restore: 'Restore purchases',
+  renewalTerms:
+    'Charged to your %{store} account and renewed every year until you cancel. Cancel in your %{store} settings at least 24 hours before the renewal date.',
+  terms: 'Terms of Use',
+  privacy: 'Privacy Policy',
+  pricesFailedTitle: 'Prices could not be loaded',
+  pricesFailed: 'Check your connection and your %{store} sign-in.',
+  current: {
+    caption: 'Your plan',
+    statuses: { active: 'Active', expired: 'Expired', revoked: 'Refunded' },
+    until: 'until %{date}',
+    noPrefecture: 'No prefecture chosen',
+    expired: 'Your %{plan} ended on %{date}. Your saved simulations are still here.',
+    revoked: 'Your %{plan} ended with a refund. Your saved simulations are still here.',
+    manage: 'Cancel or manage payment',
+    manageIn: 'Opens your %{store} settings',
+    otherStore:
+      'This plan is billed to your %{store} account. Change or cancel it on the phone where you bought it.',
+  },
+  prefecture: {
+    label: 'Prefecture',
+    newLabel: 'Change to',
+    placeholder: 'Choose one',
+    sheetTitle: 'Choose a prefecture',
+    withStationCount: {
+      one: '%{prefecture} (1 station)',
+      other: '%{prefecture} (%{count} stations)',
+    },
+    stationCount: { one: '1 station', other: '%{count} stations' },
+    chooseHint: 'Choose your prefecture to open its stations.',
+    choose: 'Choose %{prefecture}',
+    changeHint: 'You can change the prefecture once in each subscription period.',
+    lockedHint: 'You have changed it in this period. You can change it again from %{date}.',
+    change: 'Change to %{prefecture}',
+    confirmTitle: 'Change to %{prefecture}?',
+    confirmMessage:
+      'Stations in %{current} will lock, and their simulations will become read-only. You cannot change again until the plan renews.',
+    confirm: 'Change',
+    saved: 'Stations in %{prefecture} are now open',
+  },
+  outcomes: {
+    purchased: 'Thank you. Your plan is now active.',
+    restored: 'Your purchase has been restored.',
+    cancelled: 'Purchase cancelled. You were not charged.',
+    nothingToRestore: 'This %{store} account has no active purchase.',
+  },
+  awaiting: {
+    pendingTitle: 'Waiting for your payment',
+    pendingMessage:
+      'Your plan starts by itself once the payment is approved or completed. You can close the app.',
+    unconfirmedTitle: 'Your purchase is not confirmed yet',
+    unconfirmedMessage:
+      'Your payment went through, so there is no need to buy again. Your plan starts by itself as soon as our server can be reached.',
+    check: 'Check again',
+    unchanged: 'Not confirmed yet',
+    dismiss: 'Back to the plans',
+  },
+  errors: {
+    purchase_failed: 'The purchase did not go through. Check your payment method and try again.',
+    restore_failed: 'Your %{store} account could not be reached. Please try again.',
+    purchase_owned_by_another_account:
+      'This purchase belongs to another Minoribi account. Sign in with the account that bought it.',
+    purchase_pending: 'The payment has not been completed yet.',
+    invalid_receipt: 'This purchase could not be verified. If you were charged, contact support.',
+    store_unavailable: 'Your %{store} purchase could not be checked. Please try again shortly.',
+    store_not_configured: '%{store} purchases cannot be checked at the moment. Please try later.',
+    prefecture_change_limit: 'You have already changed the prefecture in this period.',
+  },
+};
