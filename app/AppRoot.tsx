@@ -3,6 +3,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { ErrorBoundary } from '@/components/crash/ErrorBoundary';
 import { ToastProvider } from '@/components/ui/ToastProvider';
 import { AdaptersContext } from '@/contexts/AdaptersContext';
 import type { Adapters } from '@/services/adapters';
@@ -24,9 +25,11 @@ export function AppRoot({ adapters, store }: AppRootProps) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <SettingsProvider>
-                <ToastProvider>
-                  <AppNavigation />
-                </ToastProvider>
+                <ErrorBoundary>
+                  <ToastProvider>
+                    <AppNavigation />
+                  </ToastProvider>
+                </ErrorBoundary>
               </SettingsProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

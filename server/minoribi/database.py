@@ -1,13 +1,15 @@
+import re
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Any
 
-from pydantic import Field, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, Engine, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import Session, create_engine
 
+POSTGRESQL_URL_PATTERN = re.compile(r"postgres(ql)?(\+psycopg)?://")
 CONNECT_TIMEOUT_SECONDS = 5
 
 # The keepalives detect, within a minute, a server that vanished without closing its connections.
@@ -20,8 +22,17 @@ CONNECTION_OPTIONS: dict[str, Any] = {
 
 
 class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
     database_url: SecretStr
     database_pool_size: int = Field(default=10, ge=1, le=30)
+
+    @field_validator("database_url")
+    @classmethod
+    def require_postgresql_url(cls, database_url: SecretStr) -> SecretStr:
+        if not POSTGRESQL_URL_PATTERN.match(database_url.get_secret_value()):
+            raise ValueError("the URL must start with postgresql://")
+        return database_url
 
     @property
     def sqlalchemy_url(self) -> URL:

@@ -6,9 +6,12 @@ from collections.abc import Mapping, Sequence
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from psycopg.errors import ForeignKeyViolation
 from sqlalchemy import exc as sqlalchemy_errors
+from sqlalchemy.orm.exc import StaleDataError
 from starlette.exceptions import HTTPException
 
+from minoribi.accounts.sessions import InvalidTokenError
 from minoribi.errors import ApiError, ValidationFailedError
 from minoribi.schemas import ErrorBody, FieldError
 
@@ -60,6 +63,15 @@ def _escape(text: str) -> str:
     return text.encode(errors="backslashreplace").decode().replace("\x00", "\\x00")
 
 
+def _is_caused_by_deleted_account(error: Exception) -> bool:
+    if isinstance(error, StaleDataError):
+        return "'user_profile'" in str(error)
+    cause = error.__cause__
+    if not isinstance(cause, ForeignKeyViolation):
+        return False
+    return str(cause.diag.constraint_name).endswith("_user_id_fkey")
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
@@ -77,6 +89,14 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
         code = HTTP_ERROR_CODES.get(error.status_code, "invalid_request")
         return build_error_response(error.status_code, code, error.detail, headers=error.headers)
+
+    @app.exception_handler(sqlalchemy_errors.IntegrityError)
+    @app.exception_handler(StaleDataError)
+    async def handle_write_conflict(request: Request, error: Exception) -> JSONResponse:
+        """Answer 401 if the account was deleted between the session check and the write."""
+        if not _is_caused_by_deleted_account(error):
+            raise error
+        return await handle_api_error(request, InvalidTokenError())
 
     @app.exception_handler(sqlalchemy_errors.OperationalError)
     @app.exception_handler(sqlalchemy_errors.TimeoutError)
