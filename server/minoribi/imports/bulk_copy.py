@@ -4,16 +4,12 @@ from typing import cast
 
 import psycopg
 from psycopg import sql
+from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
 # libpq buffers without limit when PostgreSQL reads more slowly than the client writes.
 # Ending the COPY after each batch waits for the server, which bounds that buffer.
 BATCH_ROW_COUNT = 100_000
-
-
-def get_driver_connection(session: Session) -> psycopg.Connection:
-    """Return the psycopg connection that carries the session's transaction."""
-    return cast(psycopg.Connection, session.connection().connection.driver_connection)
 
 
 def copy_rows(
@@ -26,13 +22,19 @@ def copy_rows(
     statement = sql.SQL("COPY {} ({}) FROM STDIN (FORMAT binary)").format(
         sql.Identifier(table_name), sql.SQL(", ").join(map(sql.Identifier, column_types))
     )
+    # SQLAlchemy has no COPY, so this uses the driver's connection, in the same transaction.
+    connection = cast(psycopg.Connection, session.connection().connection.driver_connection)
     row_count = 0
     remaining_rows = iter(rows)
-    with get_driver_connection(session).cursor() as cursor:
+    try:
         for first_row in remaining_rows:
-            with cursor.copy(statement) as copy:
-                copy.set_types(list(column_types.values()))
-                for row in chain([first_row], islice(remaining_rows, BATCH_ROW_COUNT - 1)):
-                    copy.write_row(row)
-            row_count += cursor.rowcount
+            with connection.cursor() as cursor:
+                with cursor.copy(statement) as copy:
+                    copy.set_types(list(column_types.values()))
+                    for row in chain([first_row], islice(remaining_rows, BATCH_ROW_COUNT - 1)):
+                        copy.write_row(row)
+                row_count += cursor.rowcount
+    except psycopg.OperationalError as error:
+        session.invalidate()
+        raise OperationalError(statement.as_string(), None, error) from error
     return row_count

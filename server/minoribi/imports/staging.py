@@ -105,5 +105,5 @@ class Staging:
         """Return the number of affected rows."""
         return self._session.connection().exec_driver_sql(statement).rowcount
 
-    def fetch_rows(self, query: str) -> Sequence[Row[Any]]:
+    def fetch_rows(self, query: str) -> Sequence[Row[*tuple[Any, ...]]]:
         return self._session.connection().exec_driver_sql(query).all()
