@@ -35,7 +35,7 @@ DATE_FORMS = [
         rf"(?P<era>{'|'.join(YEARS_BEFORE_ERA)})(?P<year>\d\d?)年(?P<month>\d\d?)月(?P<day>\d\d?)日",
     )
 ]
-YEAR_LAST_DATE = re.compile(r"\d\d?[-/.]\d\d?[-/.](\d\d|\d{4})", re.ASCII)
+AMBIGUOUS_DATE = re.compile(r"\d\d?[-/.]\d\d?[-/.](\d\d?|\d{4})", re.ASCII)
 MONTH_DAY_FORMS = [
     re.compile(pattern, re.ASCII)
     for pattern in (r"(\d\d?)[-/](\d\d?)", r"(\d\d)(\d\d)", r"(\d\d?) ?月 ?(\d\d?) ?日")
@@ -162,7 +162,7 @@ def _build_date(year: int, month: int, day: int) -> date:
 
 
 def _describe_unreadable_date(text: str) -> str:
-    if YEAR_LAST_DATE.fullmatch(text):
+    if AMBIGUOUS_DATE.fullmatch(text):
         cause = "ambiguous order of year, month and day"
     elif text.isdecimal() and len(text) <= 2:
         cause = "day number without a year and month"
