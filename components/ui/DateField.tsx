@@ -1,16 +1,13 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { IsoDate } from '@/domain/calendar';
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import type { FieldProps } from './FieldFrame';
 import { SelectField } from './SelectField';
-
-/** Below this window width, two fields in a row have no room for the icon beside a date. */
-const MIN_WINDOW_WIDTH_FOR_ICON = 370;
 
 interface DateFieldProps extends FieldProps {
   value: IsoDate;
@@ -38,7 +35,7 @@ export function DateField({
 }: DateFieldProps) {
   const { DatePicker } = useAdapters();
   const { formatDate } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -46,7 +43,7 @@ export function DateField({
       <SelectField
         {...fieldProps}
         valueText={valueText ?? formatDate(value)}
-        icon={width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICON ? Calendar : null}
+        icon={isNarrow ? null : Calendar}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -30,6 +30,7 @@ export interface SheetProps {
 export function Sheet({ isVisible, onClose, title, message, children, footer }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, CONTENT_PADDING);
   const { translate } = useTranslation();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -59,12 +60,10 @@ export function Sheet({ isVisible, onClose, title, message, children, footer }: 
         />
         <KeyboardAvoidingView
           behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
+          keyboardVerticalOffset={CONTENT_PADDING - paddingBottom}
           style={[styles.container, { paddingTop: insets.top + SPACING.large }]}
         >
-          <Animated.View
-            style={[styles.panel, { marginBottom: insets.bottom + SPACING.small }, dragStyle]}
-          >
+          <Animated.View style={[styles.panel, { paddingBottom }, dragStyle]}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
@@ -106,7 +105,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     maxWidth: SIZES.maxContentWidth,
     alignSelf: 'center',
-    paddingBottom: CONTENT_PADDING,
+    marginBottom: SPACING.small,
     borderRadius: RADII.sheet,
     borderCurve: 'continuous',
     borderWidth: 1,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useCurrentStation, useStation } from '@/hooks/useStation';
 import { useStationCatalog } from '@/hooks/useStationCatalog';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -25,7 +26,8 @@ interface StationLinkProps {
 /** The top bar's line that names a station and its region. */
 export function StationLink({ stationId, onPress }: StationLinkProps) {
   const { translate } = useTranslation();
-  const { formatStation } = useFormatters();
+  const { formatName, formatStation } = useFormatters();
+  const isNarrow = useIsNarrow();
   const catalog = getLoadedData(useStationCatalog());
   const currentStation = useCurrentStation();
   const requestedStation = useStation(stationId ?? null);
@@ -45,7 +47,7 @@ export function StationLink({ stationId, onPress }: StationLinkProps) {
         maxFontSizeMultiplier={1.4}
         style={styles.label}
       >
-        {label}
+        {station && isNarrow ? formatName(station) : label}
       </AppText>
       {onPress && <Icon icon={ChevronDown} size={15} color="muted" />}
     </View>

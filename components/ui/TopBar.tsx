@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useAppSelector } from '@/hooks/useRedux';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -26,6 +27,7 @@ export function TopBar({ title, stationId, trailingAction, logo }: TopBarProps) 
   const { translate } = useTranslation();
   const navigation = useAppNavigation();
   const route = useRoute();
+  const isNarrow = useIsNarrow();
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
   // The picker and Plans are not in the navigator until the user has left Welcome.
   const hasStarted = useAppSelector((state) => state.session.hasStarted);
@@ -38,7 +40,7 @@ export function TopBar({ title, stationId, trailingAction, logo }: TopBarProps) 
   const openPlans = () => navigation.navigate('Plans', undefined, { pop: true });
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isNarrow && styles.narrowBar]}>
       {isFirstScreen ? (
         logo
       ) : (
@@ -55,6 +57,7 @@ export function TopBar({ title, stationId, trailingAction, logo }: TopBarProps) 
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
+          style={isNarrow && styles.narrowTitle}
         >
           {title}
         </AppText>
@@ -78,5 +81,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.small,
   },
+  narrowBar: { gap: SPACING.small },
   texts: { flex: 1 },
+  narrowTitle: { fontSize: 18, lineHeight: 26 },
 });

@@ -16,13 +16,12 @@ export const stations = {
   plansMessage: '都道府県プランと全国プランがあります',
   upgradeTitle: 'ほかの地域の地点も使う',
   upgradeMessage: '全国プランならすべての地点を選べます',
-  offlineMessage: '地点の一覧は、一度読み込めば圏外でも使えます。',
+  offlineMessage: '一度読み込めば、圏外でも使えます。',
   noMatchesTitle: '地点が見つかりません',
-  noMatchesMessage: '近くの市町村名や都道府県名でもお試しください。',
+  noMatchesMessage: '近くの地名や県名でお試しください。',
   deniedTitle: '位置情報が許可されていません',
-  deniedMessage:
-    '設定で許可すると、近い順に地点を表示します。現在地が端末の外に送られることはありません。',
+  deniedMessage: '設定で許可すると、近い順に並びます。\n現在地は端末の外に送られません。',
   openSettings: '設定を開く',
   unavailableTitle: '現在地を取得できませんでした',
-  unavailableMessage: '端末の位置情報がオンになっているか確かめて、もう一度お試しください。',
+  unavailableMessage: '端末の位置情報をオンにして、\nもう一度お試しください。',
 };
