@@ -30,18 +30,14 @@ def create_session_token(
     user_session = UserSession(user_id=user_id, expires_at=now + SESSION_LIFETIME)
     session.add(user_session)
     claims = {"jti": str(user_session.id), "aud": JWT_AUDIENCE}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, _load_key(settings))
 
 
 def decode_session_id(token: str, settings: AccountSettings) -> UUID:
     """Verify the signature only; `select_session_user_id` tells whether the session is live."""
     try:
         claims = jwt.decode(
-            token,
-            settings.secret_key.get_secret_value(),
-            algorithms=[JWT_ALGORITHM],
-            audience=JWT_AUDIENCE,
-            options={"require": ["jti"]},
+            token, _load_key(settings), audience=JWT_AUDIENCE, options={"require": ["jti"]}
         )
         return UUID(claims["jti"])
     except (jwt.InvalidTokenError, ValueError) as error:
@@ -79,6 +75,10 @@ def revoke_session(session: Session, session_id: UUID) -> None:
 
 def revoke_user_sessions(session: Session, user_id: UUID) -> None:
     session.exec(delete(UserSession).where(col(UserSession.user_id) == user_id))
+
+
+def _load_key(settings: AccountSettings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), JWT_ALGORITHM)
 
 
 def _match_live_session(

@@ -1,7 +1,10 @@
 import re
 
+from sqlmodel import func, select
+
 from minoribi.accounts.models import User
 from minoribi.accounts.sessions import create_session_token
+from minoribi.mail.jobs import send_pending_mail
 from tests.support.fakes import START_TIME
 
 EMAIL = "grower@example.com"
@@ -44,3 +47,18 @@ def request_reset(client, email=EMAIL, headers=None, **fields):
 
 def extract_link(text):
     return re.search(r"https?://\S+", text).group()
+
+
+def deliver_link(job_context):
+    """Drain the outbox and return the link in the last message."""
+    send_pending_mail(job_context)
+    return extract_link(job_context.mailer.messages[-1].text_body)
+
+
+def count_rows(session, model):
+    return session.exec(select(func.count()).select_from(model)).one()
+
+
+def submit_new_password(client, link, password, confirmation=None):
+    confirmation = password if confirmation is None else confirmation
+    return client.post(link, data={"password": password, "password_confirmation": confirmation})
