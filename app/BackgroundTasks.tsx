@@ -1,4 +1,8 @@
 import { useDeviceMonitor } from '@/hooks/useDeviceMonitor';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { usePurchaseRecovery } from '@/hooks/usePurchaseRecovery';
+import { useReminderScheduling } from '@/hooks/useReminderScheduling';
+import { useSessionEndToast } from '@/hooks/useSessionEndToast';
 import { useSimulationSync } from '@/hooks/useSimulationSync';
 import { useStationCatalog } from '@/hooks/useStationCatalog';
 import { useUsageEventUpload } from '@/hooks/useUsageEventUpload';
@@ -7,7 +11,11 @@ import { useUsageEventUpload } from '@/hooks/useUsageEventUpload';
 export function BackgroundTasks(): null {
   useDeviceMonitor();
   useStationCatalog();
+  useSessionEndToast();
   useSimulationSync();
+  useReminderScheduling();
+  usePurchaseRecovery();
+  useLiveUpdates();
   useUsageEventUpload();
   return null;
 }

@@ -4,7 +4,17 @@ import type { ReactElement } from 'react';
 import type { RootStackParamList } from '@/constants/routes';
 import { useAppSelector } from '@/hooks/useRedux';
 
+import { AccountScreen } from './screens/AccountScreen';
+import { CalculationGuideScreen } from './screens/CalculationGuideScreen';
+import { HomeScreen } from './screens/HomeScreen';
+import { LicensesScreen } from './screens/LicensesScreen';
+import { PasswordResetScreen } from './screens/PasswordResetScreen';
+import { PlansScreen } from './screens/PlansScreen';
 import { RegionStationsScreen } from './screens/RegionStationsScreen';
+import { SearchScreen } from './screens/SearchScreen';
+import { SignInScreen } from './screens/SignInScreen';
+import { SimulatorResultsScreen } from './screens/SimulatorResultsScreen';
+import { SimulatorSetupScreen } from './screens/SimulatorSetupScreen';
 import { StationPickerScreen } from './screens/StationPickerScreen';
 import { WelcomeScreen } from './screens/WelcomeScreen';
 
@@ -18,8 +28,16 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {hasStarted ? (
         <Stack.Group>
+          <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="StationPicker" component={StationPickerScreen} />
           <Stack.Screen name="RegionStations" component={RegionStationsScreen} />
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="SimulatorSetup" component={SimulatorSetupScreen} />
+          <Stack.Screen name="SimulatorResults" component={SimulatorResultsScreen} />
+          <Stack.Screen name="Plans" component={PlansScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="CalculationGuide" component={CalculationGuideScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
         </Stack.Group>
       ) : (
         <Stack.Group>
@@ -27,6 +45,8 @@ export function RootNavigator(): ReactElement {
         </Stack.Group>
       )}
       <Stack.Group navigationKey={hasStarted ? 'started' : 'welcome'}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="PasswordReset" component={PasswordResetScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

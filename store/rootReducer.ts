@@ -6,11 +6,14 @@ import { weatherApi } from '@/services/weather/weatherApi';
 
 import { deviceReducer } from './deviceSlice';
 import { type PersistedFormat, persistSlice } from './persistence';
+import { purchaseReducer } from './purchaseSlice';
 import { savedResultsFormat, savedResultsReducer } from './savedSimulations/resultsSlice';
 import { savedSimulationsFormat, savedSimulationsReducer } from './savedSimulations/slice';
 import { searchReducer } from './searchSlice';
 import { sessionFormat, sessionReducer } from './sessionSlice';
 import { settingsFormat, settingsReducer } from './settingsSlice';
+import { signInReducer } from './signInSlice';
+import { simulatorReducer } from './simulatorSlice';
 import { stationFormat, stationReducer } from './stationSlice';
 import { usageEventsFormat, usageEventsReducer } from './usageEventsSlice';
 
@@ -29,6 +32,9 @@ export function createRootReducer(storage: Storage, onWriteError: (error: Error)
     usageEvents: persist(usageEventsReducer, usageEventsFormat),
     device: deviceReducer,
     search: searchReducer,
+    simulator: simulatorReducer,
+    signIn: signInReducer,
+    purchase: purchaseReducer,
     [baseApi.reducerPath]: baseApi.reducer,
     [weatherApi.reducerPath]: weatherApi.reducer,
   });

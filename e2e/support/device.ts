@@ -12,6 +12,9 @@ export const TEST_PASSWORD = 'minoribi-dev';
 /** Chromium's own report of a refused or failed request, which tests provoke on purpose. */
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
+/** FlashList's sticky header asks for the native animation driver, which only a phone has. */
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
+
 interface OpenOptions {
   /** `home` is a trial visitor past Welcome. Ignored with `email`. */
   start?: 'home' | 'welcome';
@@ -42,6 +45,7 @@ export class Device {
     this.translate = createTranslate(language);
     page.on('pageerror', (error) => this.consoleProblems.push(error.message));
     page.on('console', (message) => {
+      if (message.text().startsWith(NATIVE_DRIVER_WARNING)) return;
       const isProblem = message.type() === 'error' || message.type() === 'warning';
       if (isProblem && !NETWORK_LOG_PATTERN.test(message.text()))
         this.consoleProblems.push(message.text());
