@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import type { BarLayer, LineLayer } from '@/components/charts/chartLayer';
 import { createPlotFrame } from '@/components/charts/geometry/plotFrame';
+import { MONTH_DAYS } from '@/domain/calendar';
 import type { DailyColumn } from '@/domain/weather';
 
 /** 1 to 731 days of one-decimal values with gaps. */
@@ -33,4 +34,32 @@ export function createFrame(dayCount: number, width = 326, fontSize = 12) {
     valueDomain: [0, 100],
     valueLabels: [],
   });
+}
+
+/** Normals of 10 °C (15 / 5), 2 mm and 6 h on every day. */
+export function createNormals(columns = {}) {
+  const fill = (value: number) => MONTH_DAYS.map(() => value);
+  return {
+    stationId: 'test',
+    monthDay: MONTH_DAYS,
+    meanC: fill(10),
+    maxC: fill(15),
+    minC: fill(5),
+    precipMm: fill(2),
+    sunshineH: fill(6),
+    ...columns,
+  };
+}
+
+export function createObservations(startDate: string, columns = {}) {
+  return {
+    stationId: 'test',
+    startDate,
+    meanC: [],
+    maxC: [],
+    minC: [],
+    precipMm: [],
+    sunshineH: [],
+    ...columns,
+  };
 }

@@ -52,7 +52,7 @@ export const ChartPlot = memo(function ChartPlot({ model, layout }: ChartPlotPro
           orientation="right"
           style={VALUE_AXIS_STYLE}
           tickValues={valueTicks}
-          gridComponent={<GridLine />}
+          gridComponent={<GridLine layout={layout} />}
           tickLabelComponent={<ValueTickLabel layout={layout} />}
         />
         <VictoryAxis

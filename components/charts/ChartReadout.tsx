@@ -19,7 +19,8 @@ const MAX_SINGLE_ROW_FONT_SCALE = 1.25;
 const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, isTabular: true };
 
 export function formatReadout({ label, figures, unit, details }: Readout): string {
-  return [label, `${figures.map(({ text }) => text).join(' / ')} ${unit}`, ...details].join(', ');
+  const figureText = figures.map(({ text }) => text).join(' / ');
+  return [label, unit ? `${figureText} ${unit}` : figureText, ...details].join(', ');
 }
 
 export function ChartReadout({ readout, size }: ChartReadoutProps): ReactElement {
@@ -48,9 +49,11 @@ export function ChartReadout({ readout, size }: ChartReadoutProps): ReactElement
               </AppText>
             </Fragment>
           ))}
-          <AppText variant="caption" color="muted">
-            {readout.unit}
-          </AppText>
+          {readout.unit !== undefined && (
+            <AppText variant="caption" color="muted">
+              {readout.unit}
+            </AppText>
+          )}
         </View>
       </View>
       {readout.details.map((detail, detailIndex) => (

@@ -66,14 +66,18 @@ export function DailyChart({
       onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
     >
       <ChartReadout readout={readout} size={readoutSize} />
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={{ height: layout.frame.height }}>
-          {width > 0 && <ChartPlot model={model} layout={layout} />}
-          {width > 0 && hasSelection && (
-            <ChartCursor frame={layout.frame} dayIndex={dayIndex} series={model.cursorSeries} />
-          )}
-        </View>
-      </GestureDetector>
+      <View style={{ height: layout.frame.height }}>
+        {width > 0 && (
+          <GestureDetector gesture={gesture} touchAction="pan-y">
+            <View collapsable={false}>
+              <ChartPlot model={model} layout={layout} />
+              {hasSelection && (
+                <ChartCursor frame={layout.frame} dayIndex={dayIndex} series={model.cursorSeries} />
+              )}
+            </View>
+          </GestureDetector>
+        )}
+      </View>
       {legend.length > 0 && <ChartLegend entries={legend} />}
     </View>
   );

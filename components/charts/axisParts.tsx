@@ -11,10 +11,9 @@ import { PlotLabel } from './PlotLabel';
 import type { PlotLayout } from './usePlotLayout';
 
 interface GridLineProps {
-  x1?: number;
-  x2?: number;
+  layout: PlotLayout;
+  index?: number;
   y1?: number;
-  y2?: number;
 }
 
 interface TickLabelProps {
@@ -23,13 +22,29 @@ interface TickLabelProps {
   y?: number;
 }
 
+const ZERO_LINE_OPACITY = 0.5;
+
 export function HiddenAxisPart(): null {
   return null;
 }
 
-export function GridLine({ x1, x2, y1, y2 }: GridLineProps): ReactElement {
+/** Victory's own x1 and x2 end at day 0, where it would cross the axes, so they are not used. */
+export function GridLine({ layout, index = 0, y1 }: GridLineProps): ReactElement {
   const { colors } = useTheme();
-  return <Line x1={x1} x2={x2} y1={y1} y2={y2} stroke={colors.border} strokeWidth={1} />;
+  const { frame, valueTicks } = layout;
+  // In a chart that goes below zero, this is the frost line.
+  const isCrossedZero = valueTicks[index] === 0 && frame.valueDomain[0] < 0;
+  return (
+    <Line
+      testID="grid-line"
+      x1={0}
+      x2={frame.plotWidth}
+      y1={y1}
+      y2={y1}
+      stroke={isCrossedZero ? colors.muted : colors.border}
+      strokeOpacity={isCrossedZero ? ZERO_LINE_OPACITY : 1}
+    />
+  );
 }
 
 export function ValueTickLabel({ layout, index = 0, y = 0 }: TickLabelProps): ReactElement {

@@ -5,7 +5,8 @@ import type { ChartModel, LineVariant } from './chartLayer';
 export interface Readout {
   label: string;
   figures: readonly { text: string; color?: ColorName }[];
-  unit: string;
+  /** Left out where the card's title states it. */
+  unit?: string;
   /** One line each. Their number must not depend on the day, or the plot would move under the finger. */
   details: readonly string[];
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { EqualColumns } from '@/components/ui/EqualColumns';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import type { DateRange } from '@/domain/calendar';
@@ -24,36 +25,39 @@ export function QuickRanges({ range, bounds, onSelect }: QuickRangesProps): Reac
   const today = useToday();
   return (
     <View style={styles.row}>
-      {listQuickRanges(today, bounds).map((quickRange) => {
-        const isCurrent = isSameRange(quickRange.range, range);
-        const handlePress = (): void => {
-          playSelectionHaptic();
-          onSelect(quickRange.range);
-        };
-        return (
-          <Touchable key={quickRange.id} style={styles.target} onPress={handlePress}>
-            <View style={[styles.pill, isCurrent && styles.currentPill]}>
-              <AppText variant="captionStrong" color={isCurrent ? 'accentText' : 'muted'}>
-                {translate(`search.quickRanges.${quickRange.id}`)}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
+      <EqualColumns minColumnWidth={MIN_PILL_WIDTH} gap={6}>
+        {listQuickRanges(today, bounds).map((quickRange) => {
+          const isCurrent = isSameRange(quickRange.range, range);
+          const handlePress = (): void => {
+            playSelectionHaptic();
+            onSelect(quickRange.range);
+          };
+          return (
+            <Touchable key={quickRange.id} style={styles.target} onPress={handlePress}>
+              <View style={[styles.pill, isCurrent && styles.currentPill]}>
+                <AppText variant="captionStrong" color={isCurrent ? 'accentText' : 'muted'}>
+                  {translate(`search.quickRanges.${quickRange.id}`)}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </EqualColumns>
     </View>
   );
 }
 
 const PILL_INSET = 6;
+const MIN_PILL_WIDTH = 78;
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -PILL_INSET },
+  row: { marginVertical: -PILL_INSET },
   target: { flexGrow: 1, minHeight: SIZES.touchTarget, paddingVertical: PILL_INSET },
   pill: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.small,
+    paddingHorizontal: SPACING.tight,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -12,6 +12,16 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 const MIN_STATISTIC_WIDTH = 76;
 
+function getBasisName({
+  range,
+  dates,
+  completeDayCount,
+  lastObservedDate,
+}: SearchResult): 'basis' | 'partialBasis' | 'truncatedBasis' {
+  if (lastObservedDate !== range.endDate) return 'truncatedBasis';
+  return completeDayCount < dates.length ? 'partialBasis' : 'basis';
+}
+
 function NormalComparison({
   comparison,
   isRatio,
@@ -67,13 +77,11 @@ export function SearchSummary({ result }: { result: SearchResult }): ReactElemen
       </EqualColumns>
       {lastObservedDate !== null && (
         <AppText variant="caption" color="muted">
-          {missingDayCount === 0
-            ? translate('search.basis', { period })
-            : translate('search.partialBasis', {
-                period,
-                count: completeDayCount,
-                lastDate: formatShortDate(lastObservedDate),
-              })}
+          {translate(`search.${getBasisName(result)}`, {
+            period,
+            count: completeDayCount,
+            lastDate: formatShortDate(lastObservedDate),
+          })}
         </AppText>
       )}
     </View>

@@ -50,6 +50,10 @@ export const search: Translation<typeof source> = {
   dayUnit: { one: 'day', other: 'days' },
   basis: 'Observed %{period}',
   partialBasis: {
+    one: '%{period}: %{count} day observed',
+    other: '%{period}: %{count} days observed',
+  },
+  truncatedBasis: {
     one: '%{period}: %{count} day observed, on %{lastDate}',
     other: '%{period}: %{count} days observed, through %{lastDate}',
   },

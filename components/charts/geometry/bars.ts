@@ -10,10 +10,10 @@ export interface Bar {
 }
 
 /** Below this slot width, the gaps between bars beat against the pixel grid as moiré. */
-export const MIN_SEPARATED_SLOT_WIDTH = 4;
+const MIN_SEPARATED_SLOT_WIDTH = 4;
 const BAR_WIDTH_RATIO = 0.72;
 const MAX_BAR_WIDTH = 24;
-const MAX_CORNER_RADIUS = 4;
+const MAX_CORNER_RADIUS = 2.5;
 /** An observed zero keeps a stub, which tells it apart from a missing day. */
 const MIN_BAR_HEIGHT = 1;
 

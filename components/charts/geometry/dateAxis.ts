@@ -16,7 +16,7 @@ export interface DateTick {
 const DAY_STEPS = [1, 2, 3, 5, 7, 10, 15, 20];
 /** Divisors of 12, so that January, which carries the year, is always a tick. */
 const MONTH_STEPS = [1, 2, 3, 4, 6, 12];
-const MAX_DATE_TICK_COUNT = 6;
+const MAX_DATE_TICK_COUNT = 5;
 const MIN_LABEL_GAP_EM = 1;
 
 function hasLabelCollision(ticks: readonly DateTick[], fontSize: number): boolean {

@@ -38,7 +38,7 @@ export function createPlotFrame(options: PlotFrameOptions): PlotFrame {
     ...[MIN_VALUE_LABEL, ...valueLabels].map((label) => estimateTextWidth(label, fontSize)),
   );
   // The top tick's label is centred on its grid line and overhangs the plot area.
-  const plotTop = Math.ceil(fontSize / 2);
+  const plotTop = Math.ceil(fontSize * 0.75);
   const plotBottom = plotTop + plotHeight;
   return {
     width,

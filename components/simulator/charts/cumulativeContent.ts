@@ -80,7 +80,6 @@ function createReadout(
   return {
     label: joinDetails(labelParts),
     figures: [{ text: formatNumber(day?.runningTotal ?? null) }],
-    unit: '',
     details: [dayParts, comparisonParts].filter((parts) => parts.length > 0).map(joinDetails),
   };
 }

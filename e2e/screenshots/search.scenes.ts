@@ -1,0 +1,116 @@
+import type { Route } from '@playwright/test';
+
+import type { Device } from '../support/device';
+import { defineScene } from './scene';
+
+const OBSERVATIONS_URL = /\/observations\?/;
+
+async function openSearch(app: Device, stationId?: string) {
+  const station = { currentStationId: stationId, recentStationIds: [], isChoiceUnsent: true };
+  await app.open(stationId ? { email: 'all@example.com', storedState: { station } } : {});
+  await app.press(new RegExp(`^${app.translate('home.search.title')}`));
+}
+
+async function pickRange(app: Device, startDate: string, endDate: string) {
+  await app.pickDate(app.translate('search.startDate'), startDate);
+  await app.pickDate(app.translate('search.endDate'), endDate);
+}
+
+async function fetchRange(app: Device, startDate: string, endDate: string) {
+  await pickRange(app, startDate, endDate);
+  await app.press(app.translate('search.fetch'));
+}
+
+async function chooseDataType(
+  app: Device,
+  dataType: 'mean' | 'maxMin' | 'precipitation' | 'sunshine',
+) {
+  await app.press(app.translate(`search.dataTypeChips.${dataType}`), 'radio');
+}
+
+/** Blanks the days of each year's response for which `isMissing` is true. */
+async function removeDays({ page }: Device, isMissing: (dayIndex: number) => boolean) {
+  await page.route(OBSERVATIONS_URL, async (route) => {
+    const { 'if-none-match': _validator, ...headers } = route.request().headers();
+    const response = await route.fetch({ headers });
+    const entries = Object.entries(await response.json()).map(([name, column]) => [
+      name,
+      Array.isArray(column)
+        ? column.map((value, dayIndex) => (isMissing(dayIndex) ? null : value))
+        : column,
+    ]);
+    await route.fulfill({ response, json: Object.fromEntries(entries) });
+  });
+}
+
+defineScene('search: data types', async (app, capture) => {
+  await openSearch(app);
+  await capture('search-initial');
+  await fetchRange(app, '2025-07-01', '2025-07-31');
+  await app.page.getByTestId('search-chart').waitFor();
+  await capture('search-mean', { isFullHeight: true });
+  await chooseDataType(app, 'maxMin');
+  await app.press(app.translate('search.compareLastYear'), 'checkbox');
+  await app.page.getByTestId('line-thin').first().waitFor();
+  await app.page.getByTestId('search-chart').click();
+  await capture('search-max-min-last-year', { isFullHeight: true });
+  await chooseDataType(app, 'precipitation');
+  await capture('search-precipitation-last-year', { isFullHeight: true });
+});
+
+defineScene('search: period lengths', async (app, capture) => {
+  await openSearch(app, 'demo-sapporo');
+  await fetchRange(app, '2025-01-20', '2025-01-20');
+  await app.page.getByTestId('search-chart').waitFor();
+  await capture('search-1-day', { isFullHeight: true });
+  await chooseDataType(app, 'maxMin');
+  await fetchRange(app, '2025-01-01', '2025-02-28');
+  await capture('search-sub-zero', { isFullHeight: true });
+  await fetchRange(app, '2024-04-01', '2025-04-01');
+  await app.page.getByTestId('search-chart').waitFor();
+  await capture('search-366-days', { isFullHeight: true });
+  await chooseDataType(app, 'sunshine');
+  await capture('search-366-days-bars', { isFullHeight: true });
+  await chooseDataType(app, 'maxMin');
+  await app.press(app.translate('common.table'), 'tab');
+  await app.page.getByTestId('table-row').first().hover();
+  await app.page.mouse.wheel(0, 3000);
+  await capture('search-table-scrolled');
+});
+
+defineScene('search: gaps', async (app, capture) => {
+  await removeDays(app, (dayIndex) => [2, 4, 5, 12, 13, 14].includes(dayIndex) || dayIndex > 30);
+  await openSearch(app);
+  await fetchRange(app, '2025-01-01', '2025-01-20');
+  await app.page.getByTestId('search-chart').waitFor();
+  await capture('search-gaps', { isFullHeight: true });
+  await fetchRange(app, '2025-03-01', '2025-03-20');
+  await capture('search-empty', { isFullHeight: true });
+  await chooseDataType(app, 'precipitation');
+  await fetchRange(app, '2025-01-01', '2025-01-05');
+  await app.press(app.translate('common.table'), 'tab');
+  await app.setOffline(true);
+  await app.press(app.translate('search.fetch'));
+  await capture('search-table-cached', { isFullHeight: true });
+});
+
+defineScene('search: load states', async (app, capture) => {
+  await openSearch(app, 'demo-hakone');
+  await pickRange(app, '2023-07-10', '2023-07-01');
+  await capture('search-invalid');
+  const pendingRoute = new Promise<Route>(
+    (resolve) => void app.page.route(OBSERVATIONS_URL, resolve),
+  );
+  await fetchRange(app, '2023-07-01', '2023-07-10');
+  await capture('search-loading');
+  await (
+    await pendingRoute
+  ).fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
+  await capture('search-error');
+  await app.page.unroute(OBSERVATIONS_URL);
+  await app.setOffline(true);
+  await app.press(app.translate('common.retry'));
+  await capture('search-offline');
+  await chooseDataType(app, 'sunshine');
+  await capture('search-not-observed');
+});
