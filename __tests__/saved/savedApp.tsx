@@ -1,0 +1,106 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
+import { trialSimulationChanged } from '@/store/savedSimulations/slice';
+import { endSession, startSession } from '@/store/sessionThunks';
+
+import { press, renderApp, settle } from '../support/renderApp';
+import { createChange, createSimulation, setConstantWeather } from './fixtures';
+
+export const EMAIL = TEST_EMAILS.all;
+
+/** Home of a signed-in account that holds `simulations`, with constant weather. */
+export function renderAccount(simulations = [{}], { arrange, email = EMAIL, ...options } = {}) {
+  return renderApp({
+    email,
+    arrange(device) {
+      setConstantWeather(device.api);
+      setConstantWeather(device.api, STATION_IDS.ebina);
+      simulations.forEach((fields) => device.api.createSimulation(email, createSimulation(fields)));
+      arrange?.(device);
+    },
+    ...options,
+  });
+}
+
+/** Home of a trial visitor whose phone holds `simulations`. */
+export function renderTrial(simulations = [{}]) {
+  return renderApp({
+    arrange: ({ api }) => setConstantWeather(api),
+    arrangeStore(store) {
+      simulations.forEach((fields) =>
+        store.dispatch(trialSimulationChanged(createChange('create', fields))),
+      );
+    },
+  });
+}
+
+export async function dispatchAndSettle(app, action) {
+  await act(async () => void app.store.dispatch(action));
+  await settle();
+}
+
+export function signIn(app, email) {
+  return dispatchAndSettle(app, startSession(app.api.createSession(email)));
+}
+
+export function signOut(app) {
+  return dispatchAndSettle(app, endSession('signedOut'));
+}
+
+export function getCard(name = 'Plot A') {
+  return screen.getByRole('button', { name: new RegExp(`^${name},`) });
+}
+
+export function listCardNames() {
+  return screen
+    .queryAllByTestId('saved-simulation')
+    .map((card) => card.props.accessibilityLabel.split(',')[0]);
+}
+
+export function openDetail(name = 'Plot A') {
+  return press(new RegExp(`^${name},`));
+}
+
+/** Confirms the open name sheet, whose Save button is the last one on screen. */
+export async function submitName(name) {
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await pressLast('Save');
+}
+
+export async function pressLast(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await settle();
+}
+
+export async function renameFromHome(name, newName) {
+  await openDetail(name);
+  await press('Rename');
+  await submitName(newName);
+  await press('Back');
+}
+
+export async function deleteFromHome(name = 'Plot A') {
+  await openDetail(name);
+  await press('Delete');
+  await pressLast('Delete');
+}
+
+export async function runNewSimulation() {
+  await press('Accumulation simulator');
+  await press(/^When a target is reached/, 'radio');
+  fireEvent.changeText(screen.getByLabelText(/^Target/), '1000');
+  await press('Run');
+}
+
+export async function saveNewSimulation(name) {
+  await runNewSimulation();
+  await press('Save');
+  await submitName(name);
+}
+
+export function listWrites(app) {
+  return app.api
+    .getRequests()
+    .filter(({ route }) => /^(POST|PATCH|DELETE) \/simulations/.test(route));
+}
