@@ -1,9 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useContext } from 'react';
 
-const NARROW_WIDTH_LIMIT = 370;
+import { NarrowLayoutContext } from '@/contexts/ThemeContext';
 
 /** True on a small phone, and on any phone whose font scale leaves as little room for text. */
 export function useIsNarrow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < NARROW_WIDTH_LIMIT;
+  return useContext(NarrowLayoutContext);
 }

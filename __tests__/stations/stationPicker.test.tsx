@@ -37,7 +37,7 @@ describe('access', () => {
   test('a trial visitor sees a lock on every station but the trial station', async () => {
     await openPicker();
 
-    await press(/^Kanagawa/);
+    await press(/^Kanagawa,/);
 
     expect([STATION_IDS.yokohama, STATION_IDS.ebina, STATION_IDS.miura].map(hasLock)).toEqual([
       false,
@@ -48,7 +48,7 @@ describe('access', () => {
 
   test('tapping a locked station opens Plans and keeps the current station', async () => {
     await openPicker();
-    await press(/^Kanagawa/);
+    await press(/^Kanagawa,/);
 
     await press(/^Ebina/);
 
@@ -81,7 +81,7 @@ describe('choosing', () => {
 
   test("a station chosen from its region becomes current, and the caller's screen returns", async () => {
     await openPicker({ email: TEST_EMAILS.all });
-    await press(/^Kanagawa/);
+    await press(/^Kanagawa,/);
 
     await press(/^Ebina/);
 
@@ -91,7 +91,7 @@ describe('choosing', () => {
 
   test('Back from a region returns to the regions', async () => {
     await openPicker();
-    await press(/^Kanagawa/);
+    await press(/^Kanagawa,/);
 
     await press('Back');
 

@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { CardSegment } from '@/components/ui/CardSegment';
 import { IconButton } from '@/components/ui/IconButton';
@@ -56,7 +55,7 @@ export function StationBrowser({
     (item) => item.type === 'station' && !canUseStation(item.station),
   );
 
-  const listRef = useRef<FlashListRef<PickerItem>>(null);
+  const listRef = useRef<FlatList<PickerItem>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, position.status]);
@@ -114,13 +113,14 @@ export function StationBrowser({
           onPress={showNearestStations}
         />
       </View>
-      <FlashList
+      {/* Not FlashList 2.0, which throws on a late layout event for a row that a search has removed. */}
+      <FlatList
         ref={listRef}
-        maintainVisibleContentPosition={{ disabled: true }}
         data={items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
+        initialNumToRender={14}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         automaticallyAdjustKeyboardInsets

@@ -11,6 +11,7 @@ import {
   TEXT_VARIANTS,
   type TextVariant,
 } from '@/constants/typography';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface AppTextProps extends TextProps {
@@ -21,6 +22,8 @@ export interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
+/** Shrinks titles and figures so that a narrow screen breaks their lines where a wide one does. */
+const NARROW_DISPLAY_SCALE = 0.86;
 const JAPANESE_DISPLAY_STYLE: TextStyle = { fontFamily: FONT_FAMILIES.japaneseStrong };
 
 /** Keeps the digits of a figure such as "9月9日" in the display face, which has no Japanese glyphs. */
@@ -47,6 +50,7 @@ export function AppText({
 }: AppTextProps) {
   const { colors } = useTheme();
   const { fontRole, fontSize, lineHeight, maxFontScale } = TEXT_VARIANTS[variant];
+  const sizeScale = useIsNarrow() && fontRole === 'display' ? NARROW_DISPLAY_SCALE : 1;
   const ownText = Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');
@@ -65,8 +69,8 @@ export function AppText({
       style={[
         {
           fontFamily,
-          fontSize,
-          lineHeight,
+          fontSize: Math.round(fontSize * sizeScale),
+          lineHeight: Math.round(lineHeight * sizeScale),
           color: colors[color],
           textAlign: align,
           includeFontPadding: false,

@@ -61,7 +61,7 @@ export function Sheet({ isVisible, onClose, title, message, children, footer }: 
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={CONTENT_PADDING - paddingBottom}
-          style={[styles.container, { paddingTop: insets.top + SPACING.large }]}
+          style={[styles.container, { paddingTop: insets.top + SPACING.small }]}
         >
           <Animated.View style={[styles.panel, { paddingBottom }, dragStyle]}>
             <GestureDetector gesture={dragGesture}>
@@ -101,7 +101,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   panel: {
-    flexShrink: 1,
+    maxHeight: '92%',
     width: '100%',
     maxWidth: SIZES.maxContentWidth,
     alignSelf: 'center',

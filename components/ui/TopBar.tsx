@@ -57,7 +57,6 @@ export function TopBar({ title, stationId, trailingAction, logo }: TopBarProps) 
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
-          style={isNarrow && styles.narrowTitle}
         >
           {title}
         </AppText>
@@ -83,5 +82,4 @@ const styles = StyleSheet.create({
   },
   narrowBar: { gap: SPACING.small },
   texts: { flex: 1 },
-  narrowTitle: { fontSize: 18, lineHeight: 26 },
 });
