@@ -79,6 +79,15 @@ test('a long table pins its header and mounts only the rows near the window', as
   expect(await page.getByTestId('table-row').count()).toBeLessThan(80);
 });
 
+test('a shorter search replaces the rows of a long table', async ({ app, page }) => {
+  await app.open();
+  await fetchRange(app, '2024-01-01', '2024-12-31');
+  await app.press('Table', 'tab');
+  await app.press('Last 7 days');
+  await expect(page.getByTestId('table-row')).toHaveCount(7);
+  await expect(page.getByTestId('pinned-table-header')).toHaveCount(0);
+});
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true, viewport: { width: 390, height: 700 } });
 

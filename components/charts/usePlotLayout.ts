@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { TEXT_VARIANTS } from '@/constants/typography';
+import { toLocalNoon } from '@/domain/localDate';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatNumber } from '@/locales/formatNumber';
-import { toLocalNoon } from '@/utils/localDate';
 
 import type { ChartModel } from './chartLayer';
 import { type DateTick, getDateTicks } from './geometry/dateAxis';

@@ -1,9 +1,8 @@
 import type { Route } from '@playwright/test';
 
 import type { Device } from '../support/device';
+import { OBSERVATIONS_URL, removeObservedDays } from '../support/observations';
 import { defineScene } from './scene';
-
-const OBSERVATIONS_URL = /\/observations\?/;
 
 async function openSearch(app: Device, stationId?: string) {
   const station = { currentStationId: stationId, recentStationIds: [], isChoiceUnsent: true };
@@ -26,21 +25,6 @@ async function chooseDataType(
   dataType: 'mean' | 'maxMin' | 'precipitation' | 'sunshine',
 ) {
   await app.press(app.translate(`search.dataTypeChips.${dataType}`), 'radio');
-}
-
-/** Blanks the days of each year's response for which `isMissing` is true. */
-async function removeDays({ page }: Device, isMissing: (dayIndex: number) => boolean) {
-  await page.route(OBSERVATIONS_URL, async (route) => {
-    const { 'if-none-match': _validator, ...headers } = route.request().headers();
-    const response = await route.fetch({ headers });
-    const entries = Object.entries(await response.json()).map(([name, column]) => [
-      name,
-      Array.isArray(column)
-        ? column.map((value, dayIndex) => (isMissing(dayIndex) ? null : value))
-        : column,
-    ]);
-    await route.fulfill({ response, json: Object.fromEntries(entries) });
-  });
 }
 
 defineScene('search: data types', async (app, capture) => {
@@ -79,7 +63,10 @@ defineScene('search: period lengths', async (app, capture) => {
 });
 
 defineScene('search: gaps', async (app, capture) => {
-  await removeDays(app, (dayIndex) => [2, 4, 5, 12, 13, 14].includes(dayIndex) || dayIndex > 30);
+  await removeObservedDays(
+    app,
+    (dayIndex) => [2, 4, 5, 12, 13, 14].includes(dayIndex) || dayIndex > 30,
+  );
   await openSearch(app);
   await fetchRange(app, '2025-01-01', '2025-01-20');
   await app.page.getByTestId('search-chart').waitFor();

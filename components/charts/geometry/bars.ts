@@ -10,7 +10,7 @@ export interface Bar {
 }
 
 /** Below this slot width, the gaps between bars beat against the pixel grid as moiré. */
-const MIN_SEPARATED_SLOT_WIDTH = 4;
+const MIN_SEPARATED_SLOT_WIDTH = 5;
 const BAR_WIDTH_RATIO = 0.72;
 const MAX_BAR_WIDTH = 24;
 const MAX_CORNER_RADIUS = 2.5;

@@ -145,6 +145,9 @@ export function createCumulativeModel(
     dayCount: Math.max(days.length, band.length),
     layers,
     cursorSeries: [{ values: days.map(({ runningTotal }) => runningTotal), color: colors.warm }],
-    shadedRegion: region && { ...region, label },
+    // The label stands at the bottom of the plot, where a negative total would run through it.
+    shadedRegion: days.some(({ runningTotal }) => runningTotal < 0)
+      ? region
+      : region && { ...region, label },
   };
 }
