@@ -13,6 +13,7 @@ import { PlansScreen } from './screens/PlansScreen';
 import { RegionStationsScreen } from './screens/RegionStationsScreen';
 import { SearchScreen } from './screens/SearchScreen';
 import { SignInScreen } from './screens/SignInScreen';
+import { SimulationDetailScreen } from './screens/SimulationDetailScreen';
 import { SimulatorResultsScreen } from './screens/SimulatorResultsScreen';
 import { SimulatorSetupScreen } from './screens/SimulatorSetupScreen';
 import { StationPickerScreen } from './screens/StationPickerScreen';
@@ -34,6 +35,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="SimulatorSetup" component={SimulatorSetupScreen} />
           <Stack.Screen name="SimulatorResults" component={SimulatorResultsScreen} />
+          <Stack.Screen name="SimulationDetail" component={SimulationDetailScreen} />
           <Stack.Screen name="Plans" component={PlansScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="CalculationGuide" component={CalculationGuideScreen} />
