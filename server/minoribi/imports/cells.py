@@ -22,9 +22,12 @@ YEARS_BEFORE_ERA = {"明治": 1867, "大正": 1911, "昭和": 1925, "平成": 19
 MINUS_SIGNS = str.maketrans(dict.fromkeys("−ー‐–", "-"))
 INVISIBLE_CHARACTERS = str.maketrans(dict.fromkeys("\ufeff\u200b"))
 
-IDENTIFIER = re.compile(r"[A-Za-z0-9][A-Za-z0-9_.-]{0,63}")
-PLAIN_NUMBER = re.compile(r"[+-]?(\d+\.?\d*|\.\d+)", re.ASCII)
+IDENTIFIER = re.compile(r"[A-Za-z0-9][A-Za-z0-9_-]{0,63}")
+# Data frame libraries write a column of numeric ids as 46106.0.
+WHOLE_NUMBER_WITH_POINT = re.compile(r"(\d+)\.0+", re.ASCII)
+PLAIN_NUMBER = re.compile(r"[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?", re.ASCII)
 GROUPED_NUMBER = re.compile(r"[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?", re.ASCII)
+DECIMAL_COMMA_NUMBER = re.compile(r"[+-]?\d+,\d+", re.ASCII)
 WEEKDAY_OR_MIDNIGHT = re.compile(r"( ?\([月火水木金土日]\)|[ T]0?0:00(:00(\.0+)?)?)$")
 DATE_FORMS = [
     re.compile(pattern, re.ASCII)
@@ -50,21 +53,32 @@ def normalize_cell(cell: str) -> str:
 
 
 def parse_number(
-    cell: str, *, minimum: float, maximum: float, decimals: int = 3, is_amount: bool = False
+    cell: str,
+    *,
+    minimum: float,
+    maximum: float,
+    decimals: int = 3,
+    units: Collection[str] = (),
+    is_amount: bool = False,
 ) -> float | None:
     """Round to `decimals`, which removes the float noise of spreadsheets (12.300000000000001).
 
+    One of `units` may follow the number.
     `is_amount` marks precipitation and sunshine, where "--" means that there was none.
     """
-    text = normalize_cell(cell).translate(MINUS_SIGNS)
-    if text.casefold() in MISSING_MARKERS:
+    text = normalize_cell(cell).translate(MINUS_SIGNS).casefold()
+    if text in MISSING_MARKERS:
         return None
     is_rejected = text.endswith(REJECTED_MARK)
     text = text.removesuffix(REJECTED_MARK if is_rejected else ACCEPTED_MARK).rstrip()
+    if unit := max(filter(text.endswith, units), key=len, default=""):
+        text = text.removesuffix(unit).rstrip()
     if is_amount and text == NO_PHENOMENON_MARKER:
         text = "0"
     elif GROUPED_NUMBER.fullmatch(text):
         text = text.replace(",", "")
+    elif DECIMAL_COMMA_NUMBER.fullmatch(text):
+        raise ValueError("decimal comma; use a point, as in 12.3")
     if not PLAIN_NUMBER.fullmatch(text):
         raise ValueError("not a number such as 12.3; leave the cell empty for a missing value")
     if is_rejected:
@@ -106,9 +120,9 @@ def parse_name(cell: str) -> str | None:
 
 
 def parse_identifier(cell: str) -> str:
-    text = normalize_cell(cell)
+    text = _normalize_identifier(cell)
     if text.casefold() in MISSING_MARKERS or not IDENTIFIER.fullmatch(text):
-        raise ValueError("not an id of 1 to 64 letters, digits, '-', '_' or '.'")
+        raise ValueError("not an id of 1 to 64 letters, digits, '-' or '_'")
     return text
 
 
@@ -122,7 +136,7 @@ def parse_region_id(cell: str, *, region_ids: Collection[str]) -> str | None:
 
 
 def parse_station_id(cell: str, *, station_ids: Collection[str]) -> str:
-    text = normalize_cell(cell)
+    text = _normalize_identifier(cell)
     if text not in station_ids:
         raise ValueError("unknown station; load it with import-stations first")
     return text
@@ -148,6 +162,12 @@ def parse_month_day(cell: str) -> str:
     if parts is None:
         raise ValueError("not a month and day such as 07-01, 7/1 or 7月1日")
     return f"{_build_date(LEAP_YEAR, int(parts[1]), int(parts[2])):%m-%d}"
+
+
+def _normalize_identifier(cell: str) -> str:
+    text = normalize_cell(cell)
+    match = WHOLE_NUMBER_WITH_POINT.fullmatch(text)
+    return match[1] if match else text
 
 
 def _match_any(patterns: list[re.Pattern[str]], text: str) -> re.Match[str] | None:

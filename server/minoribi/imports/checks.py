@@ -20,13 +20,13 @@ class StagingChecks:
         """Delete exact repeats from import_row, and refuse different rows with the same key."""
         key_columns, value_columns = self._dataset.key_columns, self._dataset.value_columns
         keys = join_names(key_columns)
-        repeated_key_count = self._staging.execute_statement(f"""
+        if not self._staging.has_repeated_keys():
+            return
+        self._staging.execute_statement(f"""
             CREATE TEMPORARY TABLE import_repeat ON COMMIT DROP AS
             SELECT {keys}, min(line_number) AS first_line_number
             FROM import_row GROUP BY {keys} HAVING count(*) > 1
         """)
-        if repeated_key_count == 0:
-            return
         self._staging.execute_statement("ANALYZE import_repeat")
         self._refuse_rows(
             key_columns[-1],
@@ -50,10 +50,12 @@ class StagingChecks:
     def check_required_values(self) -> None:
         for column in self._dataset.value_columns:
             if column.is_required:
+                is_present = column in self._header.indexes
+                cause = "a value is required" if is_present else "a new row requires this column"
                 self._refuse_rows(
                     column,
                     f"""
-                    SELECT line_number, '', 'a value is required'
+                    SELECT line_number, '', '{cause}'
                     FROM import_change WHERE {column.name} IS NULL
                     """,
                 )

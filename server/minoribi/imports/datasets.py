@@ -24,7 +24,7 @@ class Column:
     parse: CellParser
     # The first header is the documented one.
     headers: tuple[str, ...]
-    # The units that may follow a header in brackets, in normalized form.
+    # The units that may follow a value, or a header in brackets, in normalized form.
     units: tuple[str, ...] = ()
     is_required: bool = False
 
@@ -41,19 +41,20 @@ class Dataset:
 
 
 def _define_temperature(name: str, *headers: str) -> Column:
-    parse = partial(cells.parse_number, minimum=-60, maximum=60)
-    return Column(name, "float8", parse, (name, *headers), units=("°c", "c", "degc", "度"))
+    units = ("°c", "c", "degc", "度")
+    parse = partial(cells.parse_number, minimum=-60, maximum=60, units=units)
+    return Column(name, "float8", parse, (name, *headers), units)
 
 
 def _define_amount(name: str, maximum: int, units: tuple[str, ...], *headers: str) -> Column:
-    parse = partial(cells.parse_number, minimum=0, maximum=maximum, is_amount=True)
+    parse = partial(cells.parse_number, minimum=0, maximum=maximum, units=units, is_amount=True)
     return Column(name, "float8", parse, (name, *headers), units)
 
 
 def _define_position(
     name: str, minimum: int, maximum: int, units: tuple[str, ...], *headers: str
 ) -> Column:
-    parse = partial(cells.parse_number, minimum=minimum, maximum=maximum, decimals=6)
+    parse = partial(cells.parse_number, minimum=minimum, maximum=maximum, decimals=6, units=units)
     return Column(name, "float8", parse, (name, *headers), units)
 
 

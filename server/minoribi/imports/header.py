@@ -39,28 +39,36 @@ class Header:
 
 
 def find_header(lines: Sequence[str], dataset: Dataset) -> Header:
-    """Return the row of `lines` that names the most columns; rows above it are titles."""
+    """Return the first row that names a key and a value column; rows above it are titles."""
     columns_by_name = {
         _split_label(label)[0]: column for column in dataset.columns for label in column.headers
     }
-    best_header = Header(0, "", [], {})
+    candidates = []
     for delimiter in DELIMITERS:
         for line_number, cells in _read_records(lines, delimiter):
             columns = (columns_by_name.get(_split_label(cell)[0]) for cell in cells)
-            indexes = {column: index for index, column in enumerate(columns) if column}
-            if len(indexes) > len(best_header.indexes):
-                best_header = Header(line_number, delimiter, cells, indexes)
-
-    if not best_header.indexes:
+            if indexes := {column: index for index, column in enumerate(columns) if column}:
+                candidates.append(Header(line_number, delimiter, cells, indexes))
+    if not candidates:
         expected_labels = ", ".join(column.headers[0] for column in dataset.columns)
         message = (
             f"no header in the first {HEADER_SEARCH_LINE_COUNT} lines; expected {expected_labels}, "
             "separated by commas, tabs or semicolons"
         )
         raise ImportRefusedError([Problem(message)])
-    if problems := list(dict.fromkeys(_check_labels(best_header, columns_by_name))):
+
+    def rank_header(header: Header) -> tuple[bool, int]:
+        has_key = dataset.key_columns[-1] in header.indexes
+        has_value = any(column in header.indexes for column in dataset.value_columns)
+        # An incomplete header is only chosen so that its missing columns can be reported.
+        return (
+            (False, header.line_number) if has_key and has_value else (True, -len(header.indexes))
+        )
+
+    header = min(candidates, key=rank_header)
+    if problems := list(dict.fromkeys(_check_labels(header, columns_by_name))):
         raise ImportRefusedError(problems)
-    return best_header
+    return header
 
 
 def _read_records(lines: Sequence[str], delimiter: str) -> Iterator[tuple[int, list[str]]]:

@@ -1,6 +1,7 @@
 """Streams the text lines of a file in bounded memory."""
 
 import io
+import math
 from collections.abc import Callable, Iterator
 from itertools import chain
 from typing import BinaryIO
@@ -18,9 +19,9 @@ ProgressCallback = Callable[[int], None]
 
 
 def read_lines(file: BinaryIO, report_progress: ProgressCallback) -> Iterator[str]:
-    # A threshold of 1 accepts tables of symbols and numbers, which do not look like prose.
+    # The default threshold rejects tables of numbers and symbols, which do not look like prose.
     match = charset_normalizer.from_bytes(
-        _read_sample(file), cp_isolation=ENCODINGS, threshold=1, enable_fallback=False
+        _read_sample(file), cp_isolation=ENCODINGS, threshold=math.inf, enable_fallback=False
     ).best()
     if match is None:
         raise ImportRefusedError([Problem("not a text file in UTF-8, UTF-16 or CP932")])

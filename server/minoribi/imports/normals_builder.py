@@ -53,7 +53,8 @@ def build_normals(
         days = zip(MONTH_DAYS, *map(_compute_normals, elements), strict=True)
         staging.load_rows(dataset.columns, ((0, station_id, *day) for day in days))
 
-    staging.compute_changes(overwritten_columns=dataset.value_columns)
+    # An element with too few years keeps its stored normals.
+    staging.compute_changes(overwritten_columns=[])
     row_counts = staging.apply_changes()
     if row_counts.added or row_counts.changed:
         publish_weather_change(session)

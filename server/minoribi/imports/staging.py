@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import Row
+from sqlalchemy.exc import IntegrityError
 from sqlmodel import Session
 
 from minoribi.imports.bulk_copy import copy_rows
@@ -47,6 +48,15 @@ class Staging:
         """Append (line_number, *values of `columns`) rows to import_row."""
         column_types = {"line_number": "int4"} | {each.name: each.sql_type for each in columns}
         self.row_count += copy_rows(self._session, "import_row", column_types, rows)
+
+    def has_repeated_keys(self) -> bool:
+        # Faster than GROUP BY, and the index then spares compute_changes a sort.
+        try:
+            with self._session.begin_nested():
+                self.execute_statement(f"CREATE UNIQUE INDEX ON import_row ({self._keys})")
+        except IntegrityError:
+            return True
+        return False
 
     def compute_changes(self, overwritten_columns: Sequence[Column]) -> None:
         """Fill import_change. A missing value replaces a stored one only in those columns."""

@@ -8,6 +8,12 @@ from minoribi.imports.datasets import DatasetKind
 from minoribi.imports.importer import ImportOptions, import_file
 from minoribi.imports.problems import ImportRefusedError
 from minoribi.imports.settings import ImportSettings
+from tests.support.worker_fixtures import (  # noqa: F401
+    redis_port,
+    redis_url,
+    start_process,
+    start_redis,
+)
 
 TODAY = date(2026, 8, 25)
 OPERATOR_TOKEN = "operator-token-of-the-tests"

@@ -12,7 +12,7 @@ from minoribi.imports import cells
 TODAY = date(2026, 8, 25)
 TO_FULL_WIDTH = {code: code + 0xFEE0 for code in range(0x21, 0x7F)}
 
-parse_temperature = partial(cells.parse_number, minimum=-60, maximum=60)
+parse_temperature = partial(cells.parse_number, minimum=-60, maximum=60, units=["°c"])
 parse_precipitation = partial(cells.parse_number, minimum=0, maximum=1500, is_amount=True)
 parse_date = partial(cells.parse_past_date, today=TODAY)
 
@@ -33,6 +33,8 @@ def test_missing_marker_gives_no_value(cell):
         ("12.3 )", 12.3),
         ("\u30001２．３ ", 12.3),
         ("+4", 4),
+        ("-2.4E+00", -2.4),
+        ("12.3 ℃", 12.3),
         ("−2.5", -2.5),
         ("－2.5", -2.5),
         ("12.300000000000001", 12.3),
@@ -51,11 +53,20 @@ def test_thousands_separator_is_read():
     assert parse_precipitation("1,012.5") == 1012.5
 
 
+def test_decimal_comma_is_named():
+    with pytest.raises(ValueError, match="decimal comma"):
+        parse_temperature("12,3")
+
+
+def test_numeric_id_written_as_a_float_is_read():
+    assert cells.parse_identifier("12345.0") == "12345"
+
+
 def test_negative_zero_becomes_zero():
     assert math.copysign(1, parse_temperature("-0.0")) == 1
 
 
-@pytest.mark.parametrize("cell", ["NaN", "inf", "1e1", "0x10", "1_0", "12abc", "--", "1.2.3", "٣"])
+@pytest.mark.parametrize("cell", ["NaN", "inf", "50°F", "0x10", "1_0", "12abc", "--", "1.2.3", "٣"])
 def test_other_text_is_not_a_temperature(cell):
     with pytest.raises(ValueError, match="not a number"):
         parse_temperature(cell)

@@ -116,6 +116,17 @@ def test_unobserved_element_gets_no_normal(run_command, import_means, read_table
     assert set(read_table("normals", "sunshine_h")) == {(None,)}
 
 
+def test_unobserved_element_keeps_its_stored_normal(
+    run_command, run_import, import_means, read_table
+):
+    run_import("normals", join_lines(*CLEAN_LINES["normals"]))
+    import_means("2011-01-01", "2020-12-31", lambda day: 12)
+
+    run_command(*BUILD_NORMALS, "--station", "tokyo")
+
+    assert set(read_table("normals", "mean_c, sunshine_h")) == {(12, 5.5)}
+
+
 def test_station_with_too_few_years_is_refused(run_command, import_means, read_table):
     import_means("2011-01-01", "2020-12-31", lambda day: 15)
     import_means("2013-06-01", "2020-12-31", lambda day: 15, station_id="osaka")

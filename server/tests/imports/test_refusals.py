@@ -84,6 +84,15 @@ def test_wrong_normal_is_located(get_problems, line, column, value, cause):
     assert cause in problem.message
 
 
+def test_new_station_needs_every_column(get_problems):
+    [problem] = get_problems("stations", "station_id,region_id\nebina,kanagawa\n")
+
+    assert (problem.column, problem.message) == (
+        "prefecture_code",
+        "a new row requires this column",
+    )
+
+
 def test_second_trial_station_is_refused(get_problems):
     line = EBINA_LINE.replace("true,false", "true,true")
 
@@ -121,6 +130,12 @@ def test_wrong_layout_names_its_cause(get_problems, content, cause):
     [problem] = get_problems("observations", content, station_id="tokyo")
 
     assert cause in problem.message
+
+
+def test_first_of_two_tables_is_not_taken_for_a_title(get_problems):
+    content = join_lines("date,mean_c", "2026-07-01,20", "date,mean_c,max_c", "2026-07-02,21,25")
+
+    assert get_problems("observations", content, station_id="tokyo")[0].line_number == 3
 
 
 def test_file_without_a_station_points_to_the_option(get_problems):
