@@ -25,3 +25,13 @@ export function listPrefectures({ regions, stations }: PrefectureCatalog): Prefe
   }
   return [...prefectures.values()];
 }
+
+/** Japan's customary areas, as ranges of JIS prefecture codes. */
+export const AREAS = [
+  { id: 'hokkaidoTohoku', firstCode: 1, lastCode: 7 },
+  { id: 'kanto', firstCode: 8, lastCode: 14 },
+  { id: 'chubu', firstCode: 15, lastCode: 23 },
+  { id: 'kinki', firstCode: 24, lastCode: 30 },
+  { id: 'chugokuShikoku', firstCode: 31, lastCode: 39 },
+  { id: 'kyushuOkinawa', firstCode: 40, lastCode: 47 },
+] as const;

@@ -11,7 +11,7 @@ interface OpenOutcome {
 }
 
 export type ClosedOutcome =
-  | { status: 'purchased' | 'restored' | 'cancelled' | 'nothingToRestore' }
+  | { status: 'purchased' | 'restored' | 'prefectureSaved' | 'cancelled' | 'nothingToRestore' }
   /** `code` is an API error code, `purchase_failed` or `restore_failed`. */
   | { status: 'failed'; code: string };
 

@@ -22,17 +22,25 @@ function selectSubscribedPlanId(state: RootState): PlanId | null {
   return state.session.entitlement?.subscription?.scope ?? null;
 }
 
-export function savePrefecture(prefectureCode: number): AppThunk<Promise<ApiError | null>> {
+function savePrefecture(prefectureCode: number): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const { error } = await dispatch(
+    await dispatch(
       api.endpoints.setPrefectureChoice.initiate(
         { prefectureChoiceUpdate: { prefectureCode } },
         { track: false },
       ),
-    );
-    if (error) return toApiError(error);
+    ).unwrap();
     await dispatch(refreshEntitlement());
-    return null;
+  };
+}
+
+/** Sets the prefecture of a running subscription. Rejects with an ApiError. */
+export function changePrefecture(prefectureCode: number): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(savePrefecture(prefectureCode));
+    const { operation, outcome } = getState().purchase;
+    if (operation || isOpenOutcome(outcome)) return;
+    dispatch(operationFinished({ status: 'prefectureSaved' }));
   };
 }
 
@@ -53,7 +61,7 @@ export function buyPlan(order: PlanOrder): AppThunk<Promise<void>> {
         return null;
       }
       if (order.planId === 'prefecture') {
-        const choiceError = await dispatch(savePrefecture(order.prefectureCode));
+        const choiceError = await dispatch(savePrefecture(order.prefectureCode)).catch(toApiError);
         if (choiceError) return { status: 'failed', code: choiceError.code };
       }
 

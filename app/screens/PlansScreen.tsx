@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
+import { UnconfirmedEmailNotice } from '@/components/account/UnconfirmedEmailNotice';
 import { OpenPurchaseCard } from '@/components/plans/OpenPurchaseCard';
 import { PlanOptions } from '@/components/plans/PlanOptions';
 import { PlansFooter } from '@/components/plans/PlansFooter';
 import { PlanStatus } from '@/components/plans/PlanStatus';
-import { PlanTerms } from '@/components/plans/PlanTerms';
 import { PrefectureSettings } from '@/components/plans/PrefectureSettings';
 import { SubscriptionManagement } from '@/components/plans/SubscriptionManagement';
 import { Screen } from '@/components/ui/Screen';
@@ -28,6 +28,9 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>) {
   const offer = usePlanOffer(requestedStation);
   const isUnlocked = requestedStation !== null && canUseStation(requestedStation);
   const subscription = isPaid ? entitlement?.subscription : null;
+  const isComplete =
+    isUnlocked ||
+    (!requestedStation && (outcome?.status === 'purchased' || outcome?.status === 'restored'));
 
   useEffect(() => {
     dispatch(trackEvent('plans_viewed'));
@@ -39,19 +42,27 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>) {
     <Screen
       title={translate('plans.title')}
       onRefresh={() => dispatch(refreshEntitlement())}
-      footer={<PlansFooter offer={offer} unlockedStation={isUnlocked ? requestedStation : null} />}
+      footer={
+        <PlansFooter
+          offer={offer}
+          unlockedStation={isUnlocked ? requestedStation : null}
+          isComplete={isComplete}
+        />
+      }
     >
-      <PlanStatus lockedStation={isUnlocked ? null : requestedStation} />
-      {subscription?.scope === 'prefecture' && (
-        <PrefectureSettings suggestedCode={requestedStation?.prefectureCode ?? null} />
-      )}
-      {subscription && <SubscriptionManagement store={subscription.store} />}
       {isOpenOutcome(outcome) ? (
         <OpenPurchaseCard status={outcome.status} />
       ) : (
-        offer.planIds.length > 0 && !isUnlocked && <PlanOptions offer={offer} />
+        <>
+          <PlanStatus lockedStation={isUnlocked ? null : requestedStation} />
+          {subscription?.scope === 'prefecture' && (
+            <PrefectureSettings suggestedCode={requestedStation?.prefectureCode ?? null} />
+          )}
+          {offer.planIds.length > 0 && !isComplete && <PlanOptions offer={offer} />}
+          {subscription && <SubscriptionManagement store={subscription.store} />}
+        </>
       )}
-      <PlanTerms />
+      <UnconfirmedEmailNotice />
     </Screen>
   );
 }

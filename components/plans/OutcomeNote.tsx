@@ -15,6 +15,7 @@ const NEUTRAL = { icon: Info, color: 'text' } as const;
 const APPEARANCES = {
   purchased: SUCCESS,
   restored: SUCCESS,
+  prefectureSaved: SUCCESS,
   cancelled: NEUTRAL,
   nothingToRestore: NEUTRAL,
   failed: { icon: CircleAlert, color: 'danger' },

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { LegalLinks } from '@/components/account/LegalLinks';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -57,11 +58,17 @@ export function PlanOptions({ offer }: { offer: PlanOffer }) {
           </PlanCard>
         ))}
       </View>
-      {offer.isUpgrade && (
-        <AppText variant="caption" color="muted" style={styles.terms}>
-          {translate('plans.upgradeTerms')}
+      <View style={styles.terms}>
+        {offer.isUpgrade && (
+          <AppText variant="caption" color="muted">
+            {translate('plans.upgradeTerms')}
+          </AppText>
+        )}
+        <AppText variant="caption" color="muted">
+          {translate('plans.renewalTerms', { store: storeName })}
         </AppText>
-      )}
+        <LegalLinks />
+      </View>
     </>
   );
 }

@@ -20,9 +20,11 @@ interface PlansFooterProps {
   offer: PlanOffer;
   /** The station that the user asked for, once the plan opens it. */
   unlockedStation: Station | null;
+  /** True when the user has got what they came for. */
+  isComplete: boolean;
 }
 
-export function PlansFooter({ offer, unlockedStation }: PlansFooterProps) {
+export function PlansFooter({ offer, unlockedStation, isComplete }: PlansFooterProps) {
   const { translate } = useTranslation();
   const { formatName } = useFormatters();
   const navigation = useAppNavigation();
@@ -51,6 +53,7 @@ export function PlansFooter({ offer, unlockedStation }: PlansFooterProps) {
         />
       );
     }
+    if (isComplete) return <Button label={translate('common.done')} onPress={navigation.goBack} />;
     if (!user) {
       return (
         <Button
@@ -65,11 +68,6 @@ export function PlansFooter({ offer, unlockedStation }: PlansFooterProps) {
     const labelKey = offer.isUpgrade ? 'plans.upgrade' : 'plans.buy';
     return (
       <Button
-        variant={
-          outcome?.status === 'purchased' || outcome?.status === 'restored'
-            ? 'secondary'
-            : 'primary'
-        }
         label={price ? translate(labelKey, { price }) : translate('plans.buyWithoutPrice')}
         isDisabled={!price || !order || operation === 'restore'}
         isBusy={operation === 'buy'}
@@ -82,13 +80,15 @@ export function PlansFooter({ offer, unlockedStation }: PlansFooterProps) {
     <>
       {outcome && !isOpenOutcome(outcome) && <OutcomeNote outcome={outcome} />}
       {renderMainButton()}
-      <Button
-        variant="text"
-        label={translate('plans.restore')}
-        isDisabled={operation === 'buy'}
-        isBusy={operation === 'restore'}
-        onPress={() => (user ? void dispatch(restorePurchases()) : navigation.navigate('SignIn'))}
-      />
+      {!isComplete && (
+        <Button
+          variant="text"
+          label={translate('plans.restore')}
+          isDisabled={operation === 'buy'}
+          isBusy={operation === 'restore'}
+          onPress={() => (user ? void dispatch(restorePurchases()) : navigation.navigate('SignIn'))}
+        />
+      )}
     </>
   );
 }

@@ -8,11 +8,10 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { FieldError } from '@/components/ui/FieldError';
 import { SPACING } from '@/constants/theme';
 import { usePlanTexts } from '@/hooks/usePlanTexts';
-import { useAppDispatch } from '@/hooks/useRedux';
-import { useToast } from '@/hooks/useToast';
+import { useSubmission } from '@/hooks/useSubmission';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { PrefectureChoice } from '@/services/api/generated';
-import { savePrefecture } from '@/store/purchaseThunks';
+import { changePrefecture } from '@/store/purchaseThunks';
 
 import { PrefectureField } from './PrefectureField';
 
@@ -26,12 +25,9 @@ interface PrefectureChangeProps {
 export function PrefectureChange({ choice, suggestedCode }: PrefectureChangeProps) {
   const { translate } = useTranslation();
   const { formatPlanDate, getErrorMessage, getPrefectureName } = usePlanTexts();
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const { submit, isPending: isSaving, error } = useSubmission();
   const [draftCode, setDraftCode] = useState(suggestedCode);
   const [isConfirming, setIsConfirming] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
-  const [errorCode, setErrorCode] = useState<string | null>(null);
 
   const { prefectureCode: currentCode, lockedUntil } = choice;
   const newCode = lockedUntil === null && draftCode !== currentCode ? draftCode : null;
@@ -43,12 +39,8 @@ export function PrefectureChange({ choice, suggestedCode }: PrefectureChangeProp
 
   async function saveChoice() {
     if (newCode === null) return;
-    setIsSaving(true);
-    const error = await dispatch(savePrefecture(newCode));
-    setIsSaving(false);
+    await submit(changePrefecture(newCode));
     setIsConfirming(false);
-    setErrorCode(error?.code ?? null);
-    if (!error) showToast(translate('plans.prefecture.saved', { prefecture }));
   }
 
   return (
@@ -66,7 +58,7 @@ export function PrefectureChange({ choice, suggestedCode }: PrefectureChangeProp
       <AppText variant="secondary" color="muted">
         {hint}
       </AppText>
-      <FieldError message={errorCode && getErrorMessage(errorCode)} />
+      <FieldError message={error && getErrorMessage(error.code)} />
       {newCode !== null && (
         <Button
           isCompact

@@ -1,11 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 
-import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SelectField } from '@/components/ui/SelectField';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePrefectures } from '@/hooks/usePrefectures';
 import { useTranslation } from '@/hooks/useTranslation';
+
+import { PrefectureSheet } from './PrefectureSheet';
 
 interface PrefectureFieldProps {
   label: string;
@@ -31,13 +32,6 @@ export function PrefectureField({
         count: selected.stationCount,
       })
     : translate('plans.prefecture.placeholder');
-  const options = prefectures
-    .filter(({ stationCount }) => stationCount > 0)
-    .map((prefecture) => ({
-      value: prefecture.code,
-      label: formatName(prefecture),
-      description: translate('plans.prefecture.stationCount', { count: prefecture.stationCount }),
-    }));
 
   return (
     <>
@@ -48,12 +42,10 @@ export function PrefectureField({
         isDisabled={isLocked}
         onPress={() => setIsSheetVisible(true)}
       />
-      <OptionSheet
-        title={translate('plans.prefecture.sheetTitle')}
+      <PrefectureSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        options={options}
-        value={selected?.code}
+        value={value}
         onChange={onChange}
       />
     </>

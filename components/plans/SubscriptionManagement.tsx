@@ -1,19 +1,20 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Linking } from 'react-native';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import type { StoreName } from '@/domain/plans';
 import { useAdapters } from '@/hooks/useAdapters';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SUBSCRIPTION_SETTINGS_URLS } from '@/services/billing/billing';
 
 /** `store` is the store that bills the subscription. */
 export function SubscriptionManagement({ store }: { store: StoreName }) {
   const { translate } = useTranslation();
-  const { billing, crashReporter } = useAdapters();
+  const { billing } = useAdapters();
+  const openUrl = useOpenUrl();
   const storeName = translate(`plans.stores.${store}`);
 
   if (store !== billing.store) {
@@ -26,9 +27,7 @@ export function SubscriptionManagement({ store }: { store: StoreName }) {
         title={translate('plans.current.manage')}
         subtitle={translate('plans.current.manageIn', { store: storeName })}
         trailingIcon={ExternalLink}
-        onPress={() =>
-          void Linking.openURL(SUBSCRIPTION_SETTINGS_URLS[store]).catch(crashReporter.recordError)
-        }
+        onPress={() => openUrl(SUBSCRIPTION_SETTINGS_URLS[store])}
       />
     </ListCard>
   );

@@ -25,8 +25,6 @@ export const plans: Translation<typeof source> = {
   restore: 'Restore purchases',
   renewalTerms:
     'Charged to your %{store} account and renewed every year until you cancel. Cancel in your %{store} settings at least 24 hours before the renewal date.',
-  terms: 'Terms of Use',
-  privacy: 'Privacy Policy',
   pricesFailedTitle: 'Prices could not be loaded',
   pricesFailed: 'Check your connection and your %{store} sign-in.',
   current: {
@@ -50,7 +48,6 @@ export const plans: Translation<typeof source> = {
       one: '%{prefecture} (1 station)',
       other: '%{prefecture} (%{count} stations)',
     },
-    stationCount: { one: '1 station', other: '%{count} stations' },
     chooseHint: 'Choose your prefecture to open its stations.',
     choose: 'Choose %{prefecture}',
     changeHint: 'You can change the prefecture once in each subscription period.',
@@ -60,9 +57,17 @@ export const plans: Translation<typeof source> = {
     confirmMessage:
       'Stations in %{current} will lock, and their simulations will become read-only. You cannot change again until the plan renews.',
     confirm: 'Change',
-    saved: 'Stations in %{prefecture} are now open',
+  },
+  areas: {
+    hokkaidoTohoku: 'Hokkaido and Tohoku',
+    kanto: 'Kanto',
+    chubu: 'Chubu',
+    kinki: 'Kinki',
+    chugokuShikoku: 'Chugoku and Shikoku',
+    kyushuOkinawa: 'Kyushu and Okinawa',
   },
   outcomes: {
+    prefectureSaved: 'Your prefecture has been saved.',
     purchased: 'Thank you. Your plan is now active.',
     restored: 'Your purchase has been restored.',
     cancelled: 'Purchase cancelled. You were not charged.',

@@ -1,0 +1,100 @@
+import type { FakeBilling } from '@/dev/fakes/billing';
+
+import { TEST_PASSWORD } from './support/device';
+import { expect, test } from './support/fixtures';
+import {
+  ALL_PRICE,
+  buyPrefecturePlan,
+  createCustomer,
+  openPlans,
+  pressOsakaStation,
+} from './support/plans';
+
+test('a locked station opens after signing in and buying', async ({ app }) => {
+  const { translate } = app;
+  const { email } = await createCustomer(app);
+  await app.open();
+  await pressOsakaStation(app);
+  await app.press(translate('plans.signInToBuy'));
+  await app.fill(translate('account.email'), email);
+  await app.page.getByLabel(translate('account.password'), { exact: true }).fill(TEST_PASSWORD);
+  await app.press(translate('account.signIn.submit'));
+
+  await buyPrefecturePlan(app);
+  await app.press(translate('plans.openStation', { station: 'Osaka' }));
+  await app.press(translate('home.search.title'));
+  const observations = app.page.waitForResponse(/\/observations\?stationId=demo-osaka/);
+  await app.press(translate('search.fetch'));
+
+  expect((await observations).status()).toBe(200);
+  await expect(app.getControl(translate('common.table'), 'tab')).toBeVisible();
+});
+
+for (const [outcome, messageKey] of [
+  ['cancel', 'plans.outcomes.cancelled'],
+  ['fail', 'plans.errors.purchase_failed'],
+  ['pending', 'plans.awaiting.pendingTitle'],
+] as const) {
+  test(`the outcome "${outcome}" leaves the entitlement unchanged`, async ({ app }) => {
+    const customer = await createCustomer(app);
+    await app.open({ email: customer.email });
+    await openPlans(app);
+
+    await buyPrefecturePlan(app, outcome);
+
+    await expect(app.getText(app.translate(messageKey))).toBeVisible();
+    expect(await customer.fetchEntitlement()).toBeNull();
+  });
+}
+
+test('an approved pending purchase starts the plan', async ({ app }) => {
+  const customer = await createCustomer(app);
+  await app.open({ email: customer.email });
+  await openPlans(app);
+  await buyPrefecturePlan(app, 'pending');
+  await expect(app.getText(app.translate('plans.awaiting.pendingTitle'))).toBeVisible();
+
+  await app.page.evaluate(() => (devAdapters.billing as FakeBilling).approvePendingPurchase());
+
+  await expect(app.getText(app.translate('plans.outcomes.purchased'))).toBeVisible();
+  expect(await customer.fetchEntitlement()).toMatchObject({ prefectureCodes: [14] });
+});
+
+test('an upgrade replaces the prefecture plan', async ({ app }) => {
+  const customer = await createCustomer(app);
+  await app.open({ email: customer.email });
+  await openPlans(app);
+  await buyPrefecturePlan(app);
+  await app.press(app.translate('common.done'));
+  await openPlans(app);
+
+  await app.press(app.translate('plans.upgrade', ALL_PRICE));
+
+  await expect.poll(customer.fetchEntitlement).toMatchObject({ scope: 'all', status: 'active' });
+});
+
+test('a second device restores a purchase that the first never delivered', async ({
+  app,
+  createDevice,
+}) => {
+  const customer = await createCustomer(app);
+  await app.open({ email: customer.email });
+  await app.page.route('**/purchases/verify', (route) => route.abort());
+  await openPlans(app);
+  await buyPrefecturePlan(app);
+  await expect(app.getText(app.translate('plans.awaiting.unconfirmedTitle'))).toBeVisible();
+  const purchases = await app.page.evaluate(() => devAdapters.billing.getPurchases());
+  const secondDevice = await createDevice();
+  await secondDevice.open({ email: customer.email });
+  await openPlans(secondDevice);
+  await secondDevice.page.evaluate(
+    (storePurchases) =>
+      storePurchases.forEach((devAdapters.billing as FakeBilling).addRestorablePurchase),
+    purchases,
+  );
+
+  await secondDevice.press(app.translate('plans.restore'));
+
+  await expect(secondDevice.getText(app.translate('plans.outcomes.restored'))).toBeVisible();
+  expect(await customer.fetchEntitlement()).toMatchObject({ status: 'active' });
+});
