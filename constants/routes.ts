@@ -1,8 +1,8 @@
 /** Every screen and its parameters. */
 export type RootStackParamList = {
   Welcome: undefined;
-  SignIn: undefined;
-  PasswordReset: { email: string };
+  SignIn: { mode: 'signIn' | 'signUp' } | undefined;
+  PasswordReset: undefined;
   Home: undefined;
   /** selectedStationId is the station to mark, when it differs from the current one. */
   StationPicker: { selectedStationId?: string } | undefined;

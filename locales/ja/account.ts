@@ -1,0 +1,87 @@
+export const account = {
+  title: 'アカウント',
+  email: 'メールアドレス',
+  password: 'パスワード',
+  signIn: {
+    title: 'ログイン',
+    headline: 'おかえりなさい。\nいつものほ場へ。',
+    submit: 'ログインする',
+    forgotPassword: 'パスワードをお忘れの方',
+    done: 'ログインしました',
+  },
+  signUp: {
+    title: '新規登録',
+    headline: 'ほ場の記録を、\nどの端末からでも。',
+    submit: 'アカウントを作成する',
+    passwordHint: 'パスワードは%{minimum}文字以上にしてください',
+    agreement: '登録すると、次の内容に同意したものとみなします。',
+    done: '確認メールをお送りしました',
+  },
+  reset: {
+    title: 'パスワード再設定',
+    headline: '再設定のリンクを\nお送りします。',
+    message: 'ご登録のアドレスを入力してください。',
+    submit: '再設定メールを送る',
+    sentTitle: 'メールをご確認ください',
+    sentMessage:
+      '%{email} が登録済みであれば、再設定のリンクが届きます。届かないときは、迷惑メールフォルダーと受信設定をご確認ください。',
+    tryAgain: 'アドレスを確かめて送り直す',
+    backToSignIn: 'ログインに戻る',
+  },
+  errors: {
+    emailRequired: 'メールアドレスを入力してください',
+    emailInvalid: 'メールアドレスの形式が正しくありません',
+    passwordRequired: 'パスワードを入力してください',
+    passwordTooShort: '%{minimum}文字以上で入力してください',
+    passwordTooLong: '%{maximum}文字以内で入力してください',
+    emailTaken: 'このアドレスは登録済みです。ログインしてください',
+    invalidCredentials: 'メールアドレスまたはパスワードが違います',
+    rateLimited: '操作が続いたため、一時的に制限しています。%{count}分後にもう一度お試しください。',
+    linkFailed: 'ページを開けませんでした',
+  },
+  unconfirmed: {
+    title: 'メールアドレスが未確認です',
+    message:
+      '%{email} に届いたメールのリンクを開いてください。アドレスに誤りがあると、パスワードを再設定できません。',
+    resend: '確認メールを再送する',
+    resent: '確認メールを再送しました',
+  },
+  trial: {
+    visitorCaption: 'アカウントなしでご利用中',
+    title: 'お試し',
+    noPlanMessage: 'プラン未加入・お試しの地点のみ',
+    visitorMessage:
+      'ログインすると、保存したシミュレーションを他の端末でも使え、プランにも加入できます。',
+  },
+  managePlan: 'プランを管理',
+  language: '言語',
+  appearance: '外観',
+  followSystem: '端末に合わせる',
+  light: 'ライト',
+  dark: 'ダーク',
+  terms: '利用規約',
+  privacyPolicy: 'プライバシーポリシー',
+  version: 'みのりび バージョン %{version}',
+  signOut: {
+    action: 'ログアウト',
+    title: 'ログアウトしますか？',
+    message: '保存したシミュレーションはアカウントに残り、次にログインしたときに戻ります。',
+    unsentChanges:
+      '%{count}件のシミュレーションに未送信の変更があり、ログアウトすると失われます。残したいときは、電波の届く場所で送信が済むまでお待ちください。',
+    confirm: 'ログアウト',
+  },
+  delete: {
+    action: 'アカウントを削除',
+    title: 'アカウントを削除しますか？',
+    message:
+      '保存したシミュレーションも消え、元に戻せません。定期購入は自動では止まらないため、ストアで解約してください。',
+    openSubscriptions: 'ストアの定期購入を開く',
+    emailLabel: '確認のためメールアドレスを入力',
+    emailMismatch: 'このアカウントのアドレスと一致しません',
+  },
+  sessionEnded: {
+    signedOut: 'ログアウトしました',
+    accountDeleted: 'アカウントを削除しました',
+    tokenRejected: 'もう一度ログインしてください',
+  },
+};
