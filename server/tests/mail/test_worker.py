@@ -1,72 +1,24 @@
 """Runs the production worker as a process, with a private Redis and a local SMTP sink."""
 
 import os
-import signal
 import socket
-import subprocess
 import sys
-from contextlib import suppress
 
 import pytest
 from celery import Celery
-from redis import ConnectionError as RedisConnectionError
-from redis import Redis
 from sqlmodel import update
 
 from minoribi.jobs.celery_queue import CeleryJobQueue
 from minoribi.jobs.settings import JobSettings
 from minoribi.mail.models import OutboxMail
 from tests.support.accounts import EMAIL, sign_up
-from tests.support.processes import SERVER_DIRECTORY, find_free_port, wait_until
-
-
-def kill_process_group(process):
-    if process.poll() is None:
-        os.killpg(process.pid, signal.SIGKILL)
-        process.wait()
-
-
-@pytest.fixture
-def start_process():
-    processes = []
-
-    def start_process(*arguments, **options):
-        processes.append(subprocess.Popen(arguments, start_new_session=True, **options))
-        return processes[-1]
-
-    yield start_process
-    for process in processes:
-        kill_process_group(process)
-
-
-@pytest.fixture
-def redis_port():
-    return find_free_port()
-
-
-@pytest.fixture
-def redis_url(redis_port):
-    return f"redis://127.0.0.1:{redis_port}"
+from tests.support.processes import SERVER_DIRECTORY, wait_until
+from tests.support.worker_fixtures import kill_process_group
 
 
 @pytest.fixture
 def job_queue(redis_url):
     return CeleryJobQueue(JobSettings(redis_url=redis_url))
-
-
-@pytest.fixture
-def start_redis(start_process, redis_port, redis_url, tmp_path):
-    def is_redis_ready():
-        with suppress(RedisConnectionError), Redis.from_url(redis_url) as redis:
-            return redis.ping()
-
-    def start_redis():
-        options = ["--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""]
-        process = start_process("redis-server", *options, cwd=tmp_path)
-        wait_until(is_redis_ready)
-        return process
-
-    return start_redis
 
 
 @pytest.fixture

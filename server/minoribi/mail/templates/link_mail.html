@@ -19,7 +19,7 @@
 <body class="background" style="margin: 0; background: #f4f5ef;">
   <table role="presentation" class="background" width="100%" cellpadding="0" cellspacing="0" style="background: #f4f5ef;">
     <tr>
-      <td align="center" style="padding: 32px 16px; font-family: -apple-system, 'Hiragino Sans', 'Noto Sans JP', 'Noto Sans CJK JP', 'Segoe UI', Roboto, sans-serif;">
+      <td align="center" style="padding: 32px 16px; line-break: strict; font-family: -apple-system, 'Hiragino Sans', 'Noto Sans JP', 'Noto Sans CJK JP', 'Segoe UI', Roboto, sans-serif;">
         <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="max-width: 520px; table-layout: fixed;">
           <tr>
             <td class="text" style="padding: 0 8px 16px; color: #10140e; font-size: 21px; font-weight: 700;">{{ texts.product }}</td>

@@ -46,6 +46,7 @@ body {
     'Noto Sans JP',
     'Noto Sans CJK JP',
     sans-serif;
+  line-break: strict;
   overflow-wrap: anywhere;
 }
 
