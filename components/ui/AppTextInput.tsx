@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { getFontFamily, TEXT_VARIANTS } from '@/constants/typography';
+import { FONT_FAMILIES, getFontFamily, TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface AppTextInputProps extends TextInputProps {
@@ -9,12 +9,21 @@ export interface AppTextInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+function getInputFontFamily({
+  value,
+  placeholder = '',
+  keyboardType,
+  secureTextEntry,
+}: AppTextInputProps): string {
+  // Free text keeps one font, because restyling an input can interrupt a kana-to-kanji conversion.
+  if (!keyboardType && !secureTextEntry) return FONT_FAMILIES.japaneseRegular;
+  return value === '' ? getFontFamily('regular', placeholder) : getFontFamily('strong', value);
+}
+
 /** An unframed, themed input. */
 export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
   const { colors, isDark } = useTheme();
-  const { value, placeholder = '' } = inputProps;
-  const fontFamily =
-    value === '' ? getFontFamily('regular', placeholder) : getFontFamily('strong', value);
+  const fontFamily = getInputFontFamily(inputProps);
   return (
     <TextInput
       placeholderTextColor={colors.muted}
