@@ -1,13 +1,13 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement, ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/theme';
 import { type Preset, PRESET_SOURCE_URLS } from '@/domain/presets';
-import { useToast } from '@/hooks/useToast';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useTranslation } from '@/hooks/useTranslation';
 
 interface PresetSourceNoteProps {
@@ -19,13 +19,7 @@ interface PresetSourceNoteProps {
 /** Where a preset's figure comes from, and the advice to confirm it in the field. */
 export function PresetSourceNote({ preset, action }: PresetSourceNoteProps): ReactElement {
   const { translate } = useTranslation();
-  const showToast = useToast();
-
-  function openSource(): void {
-    Linking.openURL(PRESET_SOURCE_URLS[preset.source]).catch(() =>
-      showToast(translate('simulator.presets.sourceFailed')),
-    );
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <View style={styles.note}>
@@ -33,7 +27,11 @@ export function PresetSourceNote({ preset, action }: PresetSourceNoteProps): Rea
         {translate(`simulator.presets.${preset.isRoughGuide ? 'roughCaution' : 'caution'}`)}
       </AppText>
       <View style={styles.row}>
-        <Touchable role="link" onPress={openSource} style={styles.link}>
+        <Touchable
+          role="link"
+          onPress={() => openUrl(PRESET_SOURCE_URLS[preset.source])}
+          style={styles.link}
+        >
           <AppText variant="secondaryStrong" color="accentText" style={styles.linkText}>
             {translate('simulator.presets.source', {
               source: translate(`simulator.presets.sources.${preset.source}`),

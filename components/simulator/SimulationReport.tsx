@@ -84,6 +84,7 @@ function PendingReport({
                 date: formatMonthDay(addDays(fallbackRun.input.referenceToday, -1)),
               })}
               onPress={onAllowFallback}
+              testID="run-on-cached-days"
             />
           )}
         </>

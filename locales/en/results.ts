@@ -32,6 +32,7 @@ export const results: Translation<typeof source> = {
   range: {
     label: 'With recent weather',
     caption: 'About 8 years in 10',
+    notReachedCaption: 'In almost every year',
     between: '%{low} – %{high}',
     orLater: '%{date} or later',
     orEarlier: '%{date} or earlier',

@@ -29,6 +29,7 @@ export const results = {
   range: {
     label: '近年の気温なら',
     caption: '10年に8年はこの範囲',
+    notReachedCaption: 'ほとんどの年で',
     between: '%{low}〜%{high}',
     orLater: '%{date} 以降',
     orEarlier: '%{date} 以前',
@@ -37,7 +38,7 @@ export const results = {
     shortHistory: '記録が%{count}年分に足りません',
     loadFailed: '近年の記録を読み込めません',
     likelyDate:
-      '過去%{count}年の天候を最近の気温水準に合わせて当てはめると、%{date} ごろの見込みです。',
+      '過去%{count}年の天候を最近の気温水準に合わせて当てはめると、%{date}ごろの見込みです。',
     likelyTotal:
       '過去%{count}年の天候を最近の気温水準に合わせて当てはめると、%{total} ℃・日ほどの見込みです。',
     likelyNotReached:
@@ -62,12 +63,12 @@ export const results = {
     total: '%{difference} ℃・日',
   },
   filled: {
-    some: '観測値のない%{count}日分は、平年値で補っています。最後の観測は %{date} です。',
+    some: '観測値のない%{count}日分は、平年値で補っています。最後の観測は%{date}です。',
     all: 'この期間には観測値がないため、過去の%{count}日分も平年値で補っています。',
   },
   fallback: {
-    run: '%{date} までのデータで計算する',
-    notice: '%{date} までの実測で計算しています。それ以降は平年値です。接続すると更新されます。',
+    run: '%{date}までのデータで計算する',
+    notice: '%{date}までの実測で計算しています。それ以降は平年値です。接続すると更新されます。',
   },
   guideSubtitle: '実測・平年値・近年の幅について',
   csv: {

@@ -21,10 +21,13 @@ export function LikelyRangeTile({
   const { translate } = useTranslation();
   const { formatNumber } = useFormatters();
   const { formatLikelyRange } = useLikelyRangeText();
+  const range = ensemble && getLikelyRange(run.input, ensemble);
   const hasFailed = historyState.status !== 'ready' && historyState.status !== 'loading';
 
   function formatCaption(): string {
-    if (ensemble) return translate('results.range.caption');
+    if (range?.low === null && range.high === null)
+      return translate('results.range.notReachedCaption');
+    if (range) return translate('results.range.caption');
     if (hasFailed) return translate('results.range.loadFailed');
     if (historyState.status === 'loading') return translate('results.range.loading');
     return translate('results.range.shortHistory', { count: MIN_MEMBER_COUNT });
@@ -35,9 +38,7 @@ export function LikelyRangeTile({
       <Statistic
         testID="likely-range"
         label={translate('results.range.label')}
-        value={
-          ensemble ? formatLikelyRange(getLikelyRange(run.input, ensemble)) : formatNumber(null)
-        }
+        value={range ? formatLikelyRange(range) : formatNumber(null)}
         caption={formatCaption()}
       />
       {hasFailed && (

@@ -21,7 +21,7 @@ export function ReportSummary({ run, report }: ReportPartProps): ReactElement {
         <ResultHero run={run} report={report} />
       )}
       <DataNotices run={run} report={report} />
-      <TotalsCard run={run} report={report} />
+      <TotalsCard result={result} settings={report.settings} />
       <OutlookTiles run={run} report={report} />
       {ensemble && <LikelyRangeNote run={run} ensemble={ensemble} />}
       <CumulativeChartCard

@@ -6,18 +6,21 @@ import { Card } from '@/components/ui/Card';
 import { Statistic } from '@/components/ui/Statistic';
 import { SPACING } from '@/constants/theme';
 import { findPreset } from '@/domain/presets';
+import type { SimulationResult } from '@/domain/simulation';
+import type { SimulationSettings } from '@/domain/simulationSettings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { usePresetTexts } from '@/hooks/usePresetTexts';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { useOptionTexts } from '../useOptionTexts';
-import type { ReportPartProps } from './reportProps';
+
+interface TotalsCardProps {
+  result: Omit<SimulationResult, 'dailyValues'>;
+  settings: SimulationSettings;
+}
 
 /** The resolved period and its total, above every setting that they depend on. */
-export function TotalsCard({
-  run: { result },
-  report: { settings },
-}: ReportPartProps): ReactElement {
+export function TotalsCard({ result, settings }: TotalsCardProps): ReactElement {
   const { translate } = useTranslation();
   const { formatNumber, formatShortDate } = useFormatters();
   const { formatPresetName } = usePresetTexts();

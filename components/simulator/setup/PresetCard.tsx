@@ -1,8 +1,7 @@
 import Wheat from 'lucide-react-native/icons/wheat';
-import CloseIcon from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { findPreset, type Preset } from '@/domain/presets';
@@ -45,10 +44,10 @@ export function PresetCard({ form, updateForm }: SimulationFormState): ReactElem
           <PresetSourceNote
             preset={preset}
             action={
-              <IconButton
-                variant="plain"
-                icon={CloseIcon}
-                accessibilityLabel={translate('simulator.presets.clear')}
+              <Button
+                variant="text"
+                isCompact
+                label={translate('simulator.presets.clear')}
                 onPress={() => updateForm({ presetId: null })}
               />
             }

@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native';
+
+import { STATION_IDS } from '@/dev/fakeApi';
+
+import { layOutChart, listPlotLabels } from '../charts/renderChart';
+import { pickDate, press } from '../support/renderApp';
+import {
+  arrangeSteadyWeather,
+  choosePeriod,
+  exportCsvLines,
+  openSetup,
+  runFrom,
+  typeInto,
+} from './simulatorActions';
+
+const arrange = arrangeSteadyWeather({ observed: 25, normal: 20 });
+const arrangeMeans =
+  (startDate, meanC) =>
+  ({ api }) =>
+    api.setObservations(STATION_IDS.yokohama, startDate, { meanC });
+
+test('means of 8, 10 and 12 over base 10 total 12.0', async () => {
+  await openSetup({ arrange: arrangeMeans('2026-03-01', [8, 10, 12]) });
+  await choosePeriod('2026-03-01', '2026-03-03');
+  typeInto('Base (optional)', '10');
+  await press('Run');
+  expect(screen.getByTestId('result-figure')).toHaveTextContent('12.0');
+});
+
+describe('a reference date inside the period', () => {
+  async function runAcrossReferenceDate() {
+    await openSetup({ arrange });
+    await choosePeriod('2026-07-10', '2026-07-20');
+    await pickDate('Reference date', '2026-07-15');
+    await press('Run');
+  }
+
+  test('marks the days before it observed and the rest normal', async () => {
+    await runAcrossReferenceDate();
+    await press('Table', 'tab');
+    expect(screen.getAllByLabelText(/^1[0-4] Jul, .*Observed/)).toHaveLength(5);
+    expect(screen.getAllByLabelText(/^(1[5-9]|20) Jul, .*Normal/)).toHaveLength(6);
+  });
+
+  test('starts the shading of the chart', async () => {
+    await runAcrossReferenceDate();
+    expect(listPlotLabels(layOutChart('cumulative-chart'))).toContain('From 15 Jul');
+  });
+});
+
+test('the end date is the first day on which the total reaches the target', async () => {
+  await openSetup({ arrange: arrangeSteadyWeather({ observed: 15, normal: 20 }) });
+  await runFrom('2026-04-01', '1000');
+  expect(screen.getByTestId('result-figure')).toHaveTextContent('6 Jun');
+  expect(screen.getByTestId('result-total')).toHaveTextContent(/1,005\.0/);
+});
+
+test('back-planning gives the start date', async () => {
+  await openSetup({ arrange });
+  await press(/^When to start/, 'radio');
+  await pickDate('End date', '2026-10-31');
+  await press('Run');
+  expect(screen.getByTestId('result-figure')).toHaveTextContent('12 Sep');
+});
+
+test('a target that is not reached shows the partial total', async () => {
+  await openSetup({
+    arrange: (device) => {
+      arrange(device);
+      arrangeMeans('2026-08-01', [31, 32])(device);
+    },
+  });
+  await press(/^When to start/, 'radio');
+  typeInto('Target (°C·days)', '20,000');
+  typeInto('Base (optional)', '30');
+  await press('Run');
+  expect(screen.getByText('Target not reached')).toBeOnTheScreen();
+  expect(screen.getByTestId('result-total')).toHaveTextContent(/Partial total63\.0/);
+});
+
+test('a second target shows both dates of the harvest window', async () => {
+  await openSetup({ arrange });
+  await press(/^Advanced settings/);
+  typeInto('Second target (optional)', '300');
+  await runFrom('2026-09-01', '200');
+  expect(screen.getByText('Window 10 – 15 Sep, up to 300 °C·days')).toBeOnTheScreen();
+});
+
+test('the result compares with normal and with last year', async () => {
+  await openSetup({ arrange });
+  await runFrom('2026-08-06', '1000');
+  expect(screen.getByTestId('normal-comparison')).toHaveTextContent(
+    /5 days early5 days late against last year/,
+  );
+});
+
+describe('observations that stopped five days ago', () => {
+  const arrangeStaleData = ({ api }) =>
+    api.setStoredRange(STATION_IDS.yokohama, { endDate: '2026-08-21' });
+
+  test('are reported on the result', async () => {
+    await openSetup({ arrange: arrangeStaleData });
+    await runFrom('2026-08-15', '1000');
+    expect(screen.getByText(/^4 days without an observation.*21 Aug/)).toBeOnTheScreen();
+  });
+
+  test('are reported in the CSV', async () => {
+    const app = await openSetup({ arrange: arrangeStaleData });
+    await runFrom('2026-08-15', '1000');
+    expect(await exportCsvLines(app)).toEqual(
+      expect.arrayContaining(['Last observed date,2026-08-21', 'Days filled with normals,4']),
+    );
+  });
+});
+
+describe('CSV', () => {
+  test('names the station, the period and the method', async () => {
+    const app = await openSetup({ arrange });
+    typeInto('Base (optional)', '10');
+    await runFrom('2026-08-01', '50');
+    expect(await exportCsvLines(app)).toEqual(
+      expect.arrayContaining([
+        'Station,"Yokohama, Kanagawa"',
+        'Start date,2026-08-01',
+        'End date,2026-08-02',
+        'Method,Add the whole mean of days above the base',
+      ]),
+    );
+  });
+
+  test('has one row per day with its source, mean, contribution and running total', async () => {
+    const app = await openSetup({ arrange });
+    await runFrom('2026-08-25', '45');
+    const dayLines = (await exportCsvLines(app)).filter((line) => line.startsWith('2026-'));
+    expect(dayLines).toEqual([
+      expect.stringMatching(/^2026-08-25,Observed,25,25,25,/),
+      expect.stringMatching(/^2026-08-26,Normal,20,20,45,/),
+    ]);
+  });
+});

@@ -1,0 +1,106 @@
+import { expect } from '../support/fixtures';
+import {
+  choosePattern,
+  choosePreset,
+  fillFields,
+  openSetup,
+  pickDates,
+  runSetup,
+} from '../support/simulator';
+import { defineScene } from './scene';
+
+const NOW = '2026-08-26T03:00:00Z';
+
+defineScene('simulator setup', async (app, capture) => {
+  await app.open({ now: NOW });
+  await openSetup(app);
+  await capture('setup');
+  await fillFields(app, { base: '-2' });
+  await capture('setup-error');
+  await app.press(app.translate('simulator.presets.choose'));
+  await capture('setup-presets');
+  await app.press(app.translate('simulator.presets.crops.broadBean'));
+  await app.press(app.translate('simulator.advanced.title'));
+  await capture('setup-advanced', { isFullHeight: true });
+  await app.press(app.translate('simulator.elevation.title'));
+  await app.fill(app.translate('simulator.fields.elevation'), '240');
+  await capture('setup-elevation');
+});
+
+defineScene('simulator results', async (app, capture) => {
+  await app.open({ now: NOW });
+  await openSetup(app);
+  await runSetup(app);
+  await expect(app.page.getByTestId('likely-range-note')).toBeVisible();
+  await capture('results', { isFullHeight: true });
+
+  await app.press(app.translate('results.edit'));
+  await choosePreset(app, 'sasanishiki');
+  await app.press(app.translate('simulator.advanced.title'));
+  await fillFields(app, {
+    base: '10',
+    upperCutoff: '30',
+    fieldOffset: '-1.2',
+    forecastOffset: '2',
+  });
+  await runSetup(app);
+  await capture('results-preset', { isFullHeight: true });
+});
+
+defineScene('simulator results of the other patterns', async (app, capture) => {
+  await app.open({ now: NOW });
+  await openSetup(app);
+  await choosePattern(app, 1);
+  await pickDates(app, { startDate: '2025-12-20', endDate: '2026-04-10' });
+  await runSetup(app);
+  await capture('results-period');
+
+  await app.press(app.translate('results.edit'));
+  await choosePattern(app, 3);
+  await pickDates(app, { endDate: '2027-02-20' });
+  await runSetup(app);
+  await capture('results-start-date');
+
+  await app.press(app.translate('results.edit'));
+  await fillFields(app, { target: '20000', base: '30' });
+  await runSetup(app);
+  await capture('results-not-reached');
+});
+
+defineScene('simulator results without data', async (app, capture) => {
+  await app.open({ now: NOW });
+  await openSetup(app);
+  const pendingRoutes = [];
+  await app.page.route('**/observations?*from=2019*', (route) => pendingRoutes.push(route));
+  await pickDates(app, { startDate: '2019-04-01' });
+  await app.press(app.translate('simulator.run'));
+  await capture('results-loading');
+  await pendingRoutes[0].fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
+  await expect(app.getText(app.translate('errors.loadFailedTitle'))).toBeVisible();
+  await capture('results-error');
+
+  await app.press(app.translate('results.edit'));
+  await pickDates(app, { startDate: '2026-08-04' });
+  await runSetup(app);
+  await app.press(app.translate('results.edit'));
+  await app.setOffline(true);
+  await pickDates(app, { referenceDate: '2026-08-29' });
+  await runSetup(app);
+  await capture('results-cached-with-filled-days');
+});
+
+defineScene('simulator results offline two days later', async (app, capture) => {
+  await app.open({ now: NOW });
+  await openSetup(app);
+  await runSetup(app);
+  await expect(app.page.getByTestId('likely-range-note')).toBeVisible();
+  await app.page.route(/\/(observations|normals)/, (route) => route.abort('internetdisconnected'));
+  await app.page.clock.setSystemTime('2026-08-28T03:00:00Z');
+  await app.page.reload();
+  await openSetup(app);
+  await app.press(app.translate('simulator.run'));
+  await expect(app.getText(app.translate('errors.offlineTitle'))).toBeVisible();
+  await capture('results-offline');
+  await app.page.getByTestId('run-on-cached-days').click();
+  await capture('results-offline-fallback');
+});
