@@ -10,6 +10,7 @@ import charset_normalizer
 
 from minoribi.imports.problems import ImportRefusedError, Problem
 
+# In order of preference.
 ENCODINGS = ["utf_8", "utf_16", "cp932"]
 BLOCK_SIZE = 128 * 1024
 MAX_LINE_LENGTH = 64 * 1024
@@ -19,15 +20,19 @@ ProgressCallback = Callable[[int], None]
 
 
 def read_lines(file: BinaryIO, report_progress: ProgressCallback) -> Iterator[str]:
+    if not file.seekable():
+        raise ImportRefusedError([Problem("not a regular file; save the pipe's output first")])
     # The default threshold rejects tables of numbers and symbols, which do not look like prose.
-    match = charset_normalizer.from_bytes(
+    matches = charset_normalizer.from_bytes(
         _read_sample(file), cp_isolation=ENCODINGS, threshold=math.inf, enable_fallback=False
-    ).best()
-    if match is None:
+    )
+    if not matches:
         raise ImportRefusedError([Problem("not a text file in UTF-8, UTF-16 or CP932")])
-    encoding = "utf_8_sig" if match.encoding == "utf_8" else match.encoding
+    # Not matches.best(): it can rank the CP932 reading of a short UTF-8 name above the right one.
+    encoding = min((match.encoding for match in matches), key=ENCODINGS.index)
     file.seek(0)
-    return chain.from_iterable(_read_blocks(file, encoding, report_progress))
+    codec = "utf_8_sig" if encoding == "utf_8" else encoding
+    return chain.from_iterable(_read_blocks(file, codec, report_progress))
 
 
 def _read_sample(file: BinaryIO) -> bytes:

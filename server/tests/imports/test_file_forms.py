@@ -103,6 +103,12 @@ def test_name_survives_each_encoding(run_import, read_table, name, encoding):
     assert ("ebina", name) in read_table("stations", "id, name")
 
 
+def test_utf_8_that_is_also_valid_cp932_is_read_as_utf_8(run_import, read_table):
+    run_import("stations", "station_id,name\ntokyo,支笏湖畔\n")
+
+    assert ("tokyo", "支笏湖畔") in read_table("stations", "id, name")
+
+
 @given(st.binary(max_size=40) | st.text('tokyo,;"\t\r\n\x002026-1.').map(str.encode))
 def test_arbitrary_bytes_never_crash_the_import(run_import, content):
     valid_content = build_observations("tokyo,2026-07-01,25.3,,,,").encode()
