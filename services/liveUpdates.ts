@@ -34,7 +34,11 @@ export function subscribeToUpdates(
   function handleMessage(data: unknown): void {
     const { success, output } = valibot.safeParse(messageSchema, data);
     if (!success) return;
-    if (output.type !== 'ready') return onUpdate(output.type);
+    if (output.type === 'ready') handleReady();
+    else onUpdate(output.type);
+  }
+
+  function handleReady(): void {
     // The server does not replay what it announced while the connection was down.
     if (failureCount > 0) UPDATE_TYPES.forEach((type) => onUpdate(type));
     failureCount = 0;
