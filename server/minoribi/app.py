@@ -1,4 +1,3 @@
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -8,6 +7,7 @@ from pydantic.alias_generators import to_camel
 
 from minoribi.accounts.router import router as accounts_router
 from minoribi.api.body_limit import BodyLimitMiddleware
+from minoribi.api.connection_pools import ConnectionLimiter, ReadPool
 from minoribi.api.dependencies import AppContext
 from minoribi.api.error_handlers import register_error_handlers
 from minoribi.api.health import router as health_router
@@ -15,7 +15,7 @@ from minoribi.api.request_log import RequestLogMiddleware
 from minoribi.billing.router import router as billing_router
 from minoribi.billing.verifiers import StoreVerifiers
 from minoribi.clock import Clock
-from minoribi.database import create_database_engine, create_read_engine
+from minoribi.database import create_database_engine
 from minoribi.imports.router import router as imports_router
 from minoribi.jobs.job import JobQueue
 from minoribi.mail.mailer import Mailer
@@ -60,8 +60,8 @@ def create_app(
         store_verifiers=store_verifiers,
         clock=clock,
         job_queue=job_queue,
-        session_semaphore=asyncio.Semaphore(settings.database.database_pool_size),
-        read_engine=create_read_engine(settings.database),
+        session_limiter=ConnectionLimiter(settings.database.database_pool_size),
+        read_pool=ReadPool(settings.database),
         update_hub=UpdateHub(settings.database),
     )
     register_error_handlers(app)
@@ -76,6 +76,8 @@ def create_routed_app() -> FastAPI:
     app = FastAPI(
         title="Minoribi API",
         version="1.0.0",
+        # The interactive page would load scripts from a third-party host.
+        docs=None,
         lifespan=manage_resources,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses={"default": {"model": ErrorBody, "description": "Error"}},
@@ -90,5 +92,5 @@ async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with context.update_hub.run_listener():
         yield
-    await context.read_engine.dispose()
+    await context.read_pool.close_connections()
     context.engine.dispose()

@@ -6,7 +6,6 @@ from typing import Any
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, Engine, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel import Session, create_engine
 
 POSTGRESQL_URL_PATTERN = re.compile(r"postgres(ql)?(\+psycopg)?://")
@@ -54,19 +53,6 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         pool_pre_ping=True,
         # Keeps e-mail addresses and hashes out of logged exceptions.
         hide_parameters=True,
-        connect_args=CONNECTION_OPTIONS,
-    )
-
-
-def create_read_engine(settings: DatabaseSettings) -> AsyncEngine:
-    """Create the engine for single-statement reads, which need no thread and no transaction."""
-    return create_async_engine(
-        settings.sqlalchemy_url,
-        pool_size=settings.database_pool_size,
-        max_overflow=0,
-        pool_pre_ping=True,
-        hide_parameters=True,
-        isolation_level="AUTOCOMMIT",
         connect_args=CONNECTION_OPTIONS,
     )
 

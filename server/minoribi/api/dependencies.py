@@ -1,4 +1,3 @@
-import asyncio
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from datetime import datetime
@@ -7,9 +6,9 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.concurrency import contextmanager_in_threadpool
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import Session
 
+from minoribi.api.connection_pools import ConnectionLimiter, ReadPool
 from minoribi.database import open_session
 from minoribi.jobs.job import JobContext, JobQueue
 from minoribi.realtime.hub import UpdateHub
@@ -18,8 +17,8 @@ from minoribi.realtime.hub import UpdateHub
 @dataclass(frozen=True)
 class AppContext(JobContext):
     job_queue: JobQueue
-    session_semaphore: asyncio.Semaphore
-    read_engine: AsyncEngine
+    session_limiter: ConnectionLimiter
+    read_pool: ReadPool
     update_hub: UpdateHub
 
 
@@ -39,7 +38,7 @@ async def get_session(context: Context) -> AsyncIterator[Session]:
     # Requests wait here, on the event loop. If they waited for the connection pool instead, they
     # would occupy every worker thread, and those that hold a connection could never finish.
     async with (
-        context.session_semaphore,
+        context.session_limiter.reserve_connection(),
         contextmanager_in_threadpool(open_session(context.engine)) as session,
     ):
         yield session

@@ -86,10 +86,8 @@ async def receive_text(websocket: WebSocket) -> str:
 
 
 async def fetch_user_id(context: AppContext, session_id: UUID) -> UUID:
-    async with context.read_engine.connect() as connection:
-        user_id: UUID | None = await connection.scalar(
-            select_session_user_id(session_id, context.clock())
-        )
+    statement = select_session_user_id(session_id, context.clock())
+    user_id: UUID | None = (await context.read_pool.execute_statement(statement)).scalar()
     if user_id is None:
         raise InvalidTokenError
     return user_id

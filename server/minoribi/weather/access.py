@@ -46,15 +46,15 @@ class RestrictedReader:
             "station_id": station_id,
             **dates,
         }
-        async with self.context.read_engine.connect() as connection:
-            user_id, station_exists, body = (await connection.execute(statement, parameters)).one()
+        result = await self.context.read_pool.execute_statement(statement, parameters)
+        user_id, station_exists, body = result.one()
         if self.session_id and user_id is None:
             raise InvalidTokenError
         if not station_exists:
             raise NotFoundError("station_not_found", f"Station {station_id!r} does not exist")
         if body is None:
             raise ForbiddenError("station_locked", f"No active plan covers station {station_id!r}")
-        return body
+        return str(body)
 
 
 async def get_restricted_reader(context: Context, token: BearerToken) -> RestrictedReader:

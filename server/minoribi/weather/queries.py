@@ -78,15 +78,21 @@ def select_series_json(schema: type[MeanSeries]) -> ScalarSelect[str]:
     """Build `schema` for the parameters station_id, start_date and end_date."""
     last_index = cast(end_date - start_date, Integer)
     days = func.generate_series(0, last_index).table_valued("day_index").render_derived()
-    is_same_day = (
-        (observations.c.station_id == station_id)
-        & observations.c.date.between(start_date, end_date)
-        & (observations.c.date - start_date == days.c.day_index)
+    stored = (
+        select(observations)
+        .where(
+            observations.c.station_id == station_id,
+            observations.c.date.between(start_date, end_date),
+        )
+        .subquery()
     )
-    elements = [column for column in observations.columns if not column.primary_key]
+    # FULL gives the same rows as LEFT here, but rules out a nested loop, which the planner picks
+    # when its statistics are stale and which takes quadratic time.
+    joined = days.join(stored, stored.c.date - start_date == days.c.day_index, full=True)
+    elements = [column for column in stored.columns if not column.primary_key]
     rows = (
         select(*(column for column in elements if column.name in schema.model_fields))
-        .select_from(days.outerjoin(observations, is_same_day))
+        .select_from(joined)
         .order_by(days.c.day_index)
     )
     columns = {**aggregate_columns(rows), "station_id": station_id, "start_date": start_date}

@@ -34,8 +34,7 @@ router = APIRouter(tags=["weather"])
 
 @router.get("/stations", response_model=StationCatalog)
 async def list_stations(request: Request, context: Context) -> Response:
-    async with context.read_engine.connect() as connection:
-        result = await connection.execute(CATALOG_STATEMENT)
+    result = await context.read_pool.execute_statement(CATALOG_STATEMENT)
     return build_revalidated_response(request, result.scalar_one())
 
 
