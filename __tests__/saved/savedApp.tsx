@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
 import { trialSimulationChanged } from '@/store/savedSimulations/slice';
@@ -62,15 +63,15 @@ export function openDetail(name = 'Plot A') {
   return press(new RegExp(`^${name},`));
 }
 
-/** Confirms the open name sheet, whose Save button is the last one on screen. */
-export async function submitName(name) {
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await pressLast('Save');
+async function pressInSheet(name) {
+  const sheet = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+  fireEvent.press(within(sheet).getByRole('button', { name }));
+  await settle();
 }
 
-export async function pressLast(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await settle();
+export async function submitName(name) {
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await pressInSheet('Save');
 }
 
 export async function renameFromHome(name, newName) {
@@ -83,7 +84,7 @@ export async function renameFromHome(name, newName) {
 export async function deleteFromHome(name = 'Plot A') {
   await openDetail(name);
   await press('Delete');
-  await pressLast('Delete');
+  await pressInSheet('Delete');
 }
 
 export async function runNewSimulation() {

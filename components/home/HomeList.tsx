@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { FlatList, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { ListCard } from '@/components/ui/ListCard';
@@ -27,10 +26,10 @@ import { type SavedListItem, useSavedListItems } from './useSavedListItems';
 
 /** Leaves room for the first match between the search field and the keyboard. */
 const SEARCH_RESULT_CLEARANCE = 160;
-/** A refreshed date re-sorts the rows, which must not scroll the list. */
-const FIXED_SCROLL_POSITION = { disabled: true };
+/** In screen heights. The default of 21 keeps more than a hundred cards mounted. */
+const RENDER_WINDOW_SIZE = 7;
 
-function HomeScrollView(props: ScrollViewProps) {
+function renderScrollView(props: ScrollViewProps) {
   return <KeyboardAwareScrollView {...props} bottomOffset={SEARCH_RESULT_CLEARANCE} />;
 }
 
@@ -96,14 +95,13 @@ export function HomeList() {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
       ListHeaderComponent={header}
-      renderScrollComponent={HomeScrollView}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      renderScrollComponent={renderScrollView}
+      windowSize={RENDER_WINDOW_SIZE}
       contentContainerStyle={useContentPadding()}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
