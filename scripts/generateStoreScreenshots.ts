@@ -8,7 +8,7 @@ import { findChromium } from '../e2e/support/baseConfig';
 
 const CAPTIONS = {
   results: { ja: '収穫の日が、\n気温でわかる。', en: 'Know the day\nit ripens.' },
-  'home-saved': {
+  home: {
     ja: 'ほ場ごとに保存。\n毎日、自動で更新。',
     en: 'Every plot,\nupdated every day.',
   },
