@@ -1,4 +1,9 @@
+from urllib.parse import urlencode
+
 import pytest
+from hypothesis import given
+from hypothesis import settings as hypothesis_settings
+from hypothesis import strategies as st
 from pydantic import NameEmail
 
 from minoribi.accounts.models import Language, User
@@ -113,3 +118,27 @@ def test_forgot_password_form_explains_the_limit(client):
         response = client.post("/auth/forgot-password?lang=en", data={"email": EMAIL})
 
     assert "Try again in 60 min." in response.text
+
+
+FIELD_VALUES = st.one_of(st.binary(), st.text(), st.sampled_from([EMAIL, "a\x00" * 8, "a" * 5000]))
+
+
+@pytest.mark.parametrize(
+    "path",
+    [
+        "/auth/confirm-email",
+        "/auth/forgot-password",
+        "/auth/reset-password",
+        "/legal/delete-account",
+    ],
+)
+@hypothesis_settings(max_examples=25)
+@given(token=FIELD_VALUES, email=FIELD_VALUES, password=FIELD_VALUES)
+def test_any_form_input_gets_a_page(client, path, token, email, password):
+    response = client.post(
+        f"{path}?{urlencode({'token': token})}",
+        content=urlencode({"email": email, "password": password}),
+        headers={"Content-Type": "application/x-www-form-urlencoded"},
+    )
+
+    assert response.headers["Content-Type"] == "text/html; charset=utf-8"

@@ -19,8 +19,10 @@ class SmtpSink:
         self.is_hanging = Event()
         self._controller = None
 
-    def start_server(self):
-        self._controller = Controller(self, hostname="127.0.0.1", port=self.port, ready_timeout=30)
+    def start_server(self, **options):
+        self._controller = Controller(
+            self, hostname="127.0.0.1", port=self.port, ready_timeout=30, **options
+        )
         self._controller.start()
 
     def stop_server(self):
