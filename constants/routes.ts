@@ -1,7 +1,7 @@
 /** Every screen and its parameters. */
 export type RootStackParamList = {
   Welcome: undefined;
-  SignIn: { mode: 'signIn' | 'signUp' } | undefined;
+  SignIn: undefined;
   PasswordReset: undefined;
   Home: undefined;
   /** selectedStationId is the station to mark, when it differs from the current one. */

@@ -17,10 +17,10 @@ import { signIn, signUp } from '@/store/accountThunks';
 
 const MODES = ['signIn', 'signUp'] as const;
 
-export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { translate } = useTranslation();
   const showToast = useToast();
-  const [mode, setMode] = useState(route.params?.mode ?? 'signIn');
+  const [mode, setMode] = useState<(typeof MODES)[number]>('signIn');
   const form = useCredentialsForm(['email', 'password']);
   const isSignUp = mode === 'signUp';
 

@@ -14,7 +14,7 @@ interface SettingRowProps<Value> {
 }
 
 /** A row that shows a setting's value and opens a sheet of its options. */
-export function SettingRow<Value>({ icon, ...sheetProps }: SettingRowProps<Value>) {
+export function SettingRow<Value extends string>({ icon, ...sheetProps }: SettingRowProps<Value>) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>

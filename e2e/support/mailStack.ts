@@ -61,9 +61,10 @@ export class MailStack {
     await runPythonModule(['dev', 'prepare'], this.environment);
 
     const schedulePath = path.join(this.temporaryDirectory, 'schedule');
+    const apiOptions = ['--port', String(apiPort), '--log-level', 'warning'];
     const workerOptions = ['--beat', '--schedule', schedulePath, '--concurrency', '2'];
     this.processes.push(
-      this.startPythonModule('uvicorn', 'dev.e2e_main:app', '--port', String(apiPort)),
+      this.startPythonModule('uvicorn', 'dev.e2e_main:app', ...apiOptions),
       this.startPythonModule('celery', '-A', 'minoribi.worker', 'worker', ...workerOptions),
       startProcess('redis-server', ['--bind', HOST, '--port', String(redisPort), '--save', '']),
     );

@@ -14,7 +14,7 @@ export const account = {
     headline: 'ほ場の記録を、\nどの端末からでも。',
     submit: 'アカウントを作成する',
     passwordHint: 'パスワードは%{minimum}文字以上にしてください',
-    agreement: '登録すると、次の内容に同意したものとみなします。',
+    agreement: '登録すると、以下に同意したことになります',
     done: '確認メールをお送りしました',
   },
   reset: {
