@@ -23,11 +23,11 @@ test('each English text has the placeholders of its Japanese source', () => {
 });
 
 test.each([
-  ['en', 1, '1 day'],
-  ['en', 2, '2 days'],
-  ['ja', 1, '1日'],
+  ['en', 1, '1 station'],
+  ['en', 2, '2 stations'],
+  ['ja', 1, '1 地点'],
 ])('in %s, a count of %d reads "%s"', (language, count, expected) => {
-  expect(createTranslate(language)('common.dayCount', { count })).toBe(expected);
+  expect(createTranslate(language)('stations.stationCount', { count })).toBe(expected);
 });
 
 test('a parameter with a replacement pattern stays literal', () => {

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAccess } from '@/hooks/useAccess';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import type { RegionEntry } from './pickerItems';
@@ -17,6 +18,7 @@ export function RegionRow({ entry: { region, stations }, onPress }: RegionRowPro
   const { translate } = useTranslation();
   const { formatName } = useFormatters();
   const { canUseStation } = useAccess();
+  const isNarrow = useIsNarrow();
   const isLocked = !stations.some(canUseStation);
   const name = formatName(region);
   const stationCount = translate('stations.stationCount', { count: stations.length });
@@ -25,7 +27,7 @@ export function RegionRow({ entry: { region, stations }, onPress }: RegionRowPro
     <ListRow
       testID={`region-${region.id}`}
       title={name}
-      value={stationCount}
+      value={isNarrow ? undefined : stationCount}
       accessibilityLabel={[name, stationCount, isLocked && translate('stations.locked')]
         .filter(Boolean)
         .join(', ')}
