@@ -10,7 +10,8 @@ export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 
 /** CHROMIUM_PATH, else `chromium` on PATH, else undefined for Playwright's own download. */
 export function findChromium(): string | undefined {
-  const candidates = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const candidates = searchPath
     .split(path.delimiter)
     .map((directory) => path.join(directory, 'chromium'));
   return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
