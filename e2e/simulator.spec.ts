@@ -139,9 +139,7 @@ test('every setting survives save, sync, reopening on another phone and export',
 
   const otherPhone = await createDevice();
   await otherPhone.open({ email });
-  await otherPhone.press(/^(Finished|Plot A)/);
-  if (!(await otherPhone.page.getByTestId('result-settings').isVisible()))
-    await otherPhone.press(/^Plot A/);
+  await otherPhone.press(/^Plot A/);
   await expect(otherPhone.page.getByTestId('likely-range-note')).toBeVisible();
   const reopenedRows = await exportRows(otherPhone);
   expect(reopenedRows).toEqual([['Name', 'Plot A'], ...originalRows]);

@@ -90,7 +90,7 @@ test('the result compares with normal and with last year', async () => {
   await openSetup({ arrange });
   await runFrom('2026-08-06', '1000');
   expect(screen.getByTestId('normal-comparison')).toHaveTextContent(
-    /5 days early5 days late against last year/,
+    /5 days early5 days behind last year/,
   );
 });
 

@@ -61,7 +61,7 @@ test('the elevation helper fills the field offset', async () => {
   const app = await openSetup();
   const { stations } = await (await app.api.fetch('https://api.example.com/stations')).json();
   await press(/^Advanced settings/);
-  await press('Work it out from elevation');
+  await press('Offset from elevation');
   typeInto('Field elevation', String(stations.find(({ isTrial }) => isTrial).elevationM + 200));
   await press('Use this offset');
   expect(screen.getByLabelText('Field offset')).toHaveDisplayValue('-1.2');
@@ -94,6 +94,7 @@ describe('presets', () => {
 
   test('removing the crop keeps its values', async () => {
     await choosePreset(/^Broad bean/);
+    await press(/^Broad bean/);
     await press('Remove crop');
     expect(screen.getByRole('button', { name: /^Choose a crop/ })).toBeOnTheScreen();
     expect(screen.getByLabelText('Target (°C·days)')).toHaveDisplayValue('635');

@@ -1,5 +1,5 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,14 +10,8 @@ import { type Preset, PRESET_SOURCE_URLS } from '@/domain/presets';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useTranslation } from '@/hooks/useTranslation';
 
-interface PresetSourceNoteProps {
-  preset: Preset;
-  /** Shown at the trailing edge of the source link. */
-  action?: ReactNode;
-}
-
 /** Where a preset's figure comes from, and the advice to confirm it in the field. */
-export function PresetSourceNote({ preset, action }: PresetSourceNoteProps): ReactElement {
+export function PresetSourceNote({ preset }: { preset: Preset }): ReactElement {
   const { translate } = useTranslation();
   const openUrl = useOpenUrl();
 
@@ -26,31 +20,27 @@ export function PresetSourceNote({ preset, action }: PresetSourceNoteProps): Rea
       <AppText variant="secondary" color="muted">
         {translate(`simulator.presets.${preset.isRoughGuide ? 'roughCaution' : 'caution'}`)}
       </AppText>
-      <View style={styles.row}>
-        <Touchable
-          role="link"
-          onPress={() => openUrl(PRESET_SOURCE_URLS[preset.source])}
-          style={styles.link}
-        >
-          <AppText variant="secondaryStrong" color="accentText" style={styles.linkText}>
-            {translate('simulator.presets.source', {
-              source: translate(`simulator.presets.sources.${preset.source}`),
-            })}
-          </AppText>
-          <Icon icon={ExternalLink} size={14} color="accentText" />
-        </Touchable>
-        {action}
-      </View>
+      <Touchable
+        role="link"
+        onPress={() => openUrl(PRESET_SOURCE_URLS[preset.source])}
+        style={styles.link}
+      >
+        <AppText variant="secondaryStrong" color="accentText" style={styles.linkText}>
+          {translate('simulator.presets.source', {
+            source: translate(`simulator.presets.sources.${preset.source}`),
+          })}
+        </AppText>
+        <Icon icon={ExternalLink} size={14} color="accentText" />
+      </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   note: { paddingTop: SPACING.gap },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   link: {
     flexDirection: 'row',
-    flexShrink: 1,
+    alignSelf: 'flex-start',
     alignItems: 'center',
     gap: SPACING.tight,
     minHeight: SIZES.touchTarget,

@@ -57,15 +57,29 @@ export const results: Translation<typeof source> = {
   comparison: {
     normal: 'Against normal',
     lastYear: 'Against last year',
-    lastYearCaption: '%{difference} against last year',
-    lastYearLevel: 'Level with last year',
     lastYearMissing: 'Too few records for last year',
-    early: { one: '%{count} day early', other: '%{count} days early' },
-    late: { one: '%{count} day late', other: '%{count} days late' },
-    shorter: { one: '%{count} day shorter', other: '%{count} days shorter' },
-    longer: { one: '%{count} day longer', other: '%{count} days longer' },
-    level: 'Level',
-    total: '%{difference} °C·days',
+    lastYearCaption: {
+      early: { one: '%{count} day ahead of last year', other: '%{count} days ahead of last year' },
+      late: { one: '%{count} day behind last year', other: '%{count} days behind last year' },
+      shorter: {
+        one: '%{count} day shorter than last year',
+        other: '%{count} days shorter than last year',
+      },
+      longer: {
+        one: '%{count} day longer than last year',
+        other: '%{count} days longer than last year',
+      },
+      level: 'Level with last year',
+      total: '%{difference} °C·days on last year',
+    },
+    figure: {
+      early: { one: '%{count} day early', other: '%{count} days early' },
+      late: { one: '%{count} day late', other: '%{count} days late' },
+      shorter: { one: '%{count} day shorter', other: '%{count} days shorter' },
+      longer: { one: '%{count} day longer', other: '%{count} days longer' },
+      level: 'Level',
+      total: '%{difference} °C·days',
+    },
   },
   filled: {
     some: {

@@ -48,9 +48,9 @@ export const simulator: Translation<typeof source> = {
   followToday: 'Use today as the reference date',
   advanced: {
     title: 'Advanced settings',
-    subtitle: 'Method, field offset, days to come',
+    subtitle: 'Method, cutoff, offsets',
     method: 'How the base is used',
-    methodExample: 'With base 10 °C, a day of 18 °C adds %{contribution}',
+    methodExample: '18 °C over base 10 adds %{contribution}',
     methodWithoutBase: 'How the base is used, once you enter one',
     secondTargetHint: 'A value above the target also gives the last day of the harvest window.',
     upperCutoffHint: 'A hotter day counts as this temperature.',
@@ -63,7 +63,7 @@ export const simulator: Translation<typeof source> = {
     subtract: 'Add only the part above the base',
   },
   elevation: {
-    title: 'Work it out from elevation',
+    title: 'Offset from elevation',
     message:
       'Air is about 0.6 °C cooler for every 100 m of height. %{station} is at %{elevation} m.',
     unit: 'm',
@@ -80,12 +80,12 @@ export const simulator: Translation<typeof source> = {
   },
   presets: {
     choose: 'Choose a crop',
-    chooseSubtitle: 'Targets for rice, vegetables and pests',
+    chooseSubtitle: 'Rice, vegetables, pests',
     message: 'These are published figures. You can change any of them afterwards.',
     clear: 'Remove crop',
     nameWithRegion: '%{crop} (%{region})',
-    details: '%{start} to %{end}: %{target} °C·days',
-    detailsWithBase: '%{start} to %{end}: %{target} °C·days over base %{base} °C',
+    details: '%{start} to %{end}\n%{target} °C·days',
+    detailsWithBase: '%{start} to %{end}\n%{target} °C·days, base %{base}',
     roughGuide: 'Rough guide',
     source: 'Source: %{source}',
     caution: 'Varieties and growing conditions differ. Always confirm in the field.',

@@ -46,7 +46,7 @@ export const simulator = {
   followToday: '基準日を今日に戻す',
   advanced: {
     title: '詳しい設定',
-    subtitle: '計算方法・ほ場の補正・今後の気温',
+    subtitle: '計算方法・上限・気温の補正',
     method: '基準温度の使い方',
     methodExample: '基準 10℃ で 18℃ の日は %{contribution} を足します',
     methodWithoutBase: '基準温度の使い方（基準温度を入力したとき）',
@@ -82,7 +82,7 @@ export const simulator = {
     clear: '選択を外す',
     nameWithRegion: '%{crop}（%{region}）',
     details: '%{start}から%{end}まで %{target} ℃・日',
-    detailsWithBase: '%{start}から%{end}まで %{target} ℃・日\n基準温度 %{base}℃',
+    detailsWithBase: '%{start}から%{end}まで\n%{target} ℃・日（基準 %{base}℃）',
     roughGuide: '目安',
     source: '出典：%{source}',
     caution: '条件で変わります。ほ場でも確かめてください。',

@@ -6,6 +6,7 @@ import { EqualColumns } from '@/components/ui/EqualColumns';
 import { Statistic } from '@/components/ui/Statistic';
 import { SPACING } from '@/constants/theme';
 import type { Comparison } from '@/domain/comparison';
+import type { SimulationPattern } from '@/domain/simulation';
 import { getCountedRange } from '@/domain/simulationSummary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -14,7 +15,17 @@ import { LikelyRangeTile } from './LikelyRangeTile';
 import type { ReportPartProps } from './reportProps';
 
 /** Wide enough for "14 days early" and "9/27〜10/12" on one line. */
-const MIN_TILE_WIDTH = 156;
+export const MIN_TILE_WIDTH = 156;
+
+type Wording = 'total' | 'level' | 'early' | 'late' | 'shorter' | 'longer';
+
+function getWording(pattern: SimulationPattern, leadDayCount: number | null): Wording {
+  if (leadDayCount === null) return 'total';
+  if (leadDayCount === 0) return 'level';
+  // Warm weather moves a start date later, so "early" would read the wrong way round there.
+  if (pattern === 3) return leadDayCount > 0 ? 'shorter' : 'longer';
+  return leadDayCount > 0 ? 'early' : 'late';
+}
 
 /** The likely range while days are still to come, and the comparisons with normal and last year. */
 export function OutlookTiles({ run, report }: ReportPartProps): ReactElement {
@@ -23,29 +34,16 @@ export function OutlookTiles({ run, report }: ReportPartProps): ReactElement {
   const { normalComparison, lastYearComparison, historyState } = report;
   const hasFutureDays = getCountedRange(run.result).endDate >= run.input.referenceToday;
 
-  function formatComparison(comparison: Comparison | null): string {
-    if (!comparison) return formatNumber(null);
+  function formatComparison(comparison: Comparison, form: 'figure' | 'lastYearCaption'): string {
     const { leadDayCount, totalDifference } = comparison;
-    if (leadDayCount === null) {
-      return translate('results.comparison.total', {
-        difference: formatSignedNumber(totalDifference),
-      });
-    }
-    if (leadDayCount === 0) return translate('results.comparison.level');
-    // Warm weather moves a start date later, so "early" would read the wrong way round there.
-    const [faster, slower] =
-      run.input.pattern === 3 ? (['shorter', 'longer'] as const) : (['early', 'late'] as const);
-    return translate(`results.comparison.${leadDayCount > 0 ? faster : slower}`, {
-      count: Math.abs(leadDayCount),
+    return translate(`results.comparison.${form}.${getWording(run.input.pattern, leadDayCount)}`, {
+      count: Math.abs(leadDayCount ?? 0),
+      difference: formatSignedNumber(totalDifference),
     });
   }
 
-  function formatLastYearCaption(): string | undefined {
-    if (!lastYearComparison) return undefined;
-    if (lastYearComparison.leadDayCount === 0) return translate('results.comparison.lastYearLevel');
-    return translate('results.comparison.lastYearCaption', {
-      difference: formatComparison(lastYearComparison),
-    });
+  function formatFigure(comparison: Comparison | null): string {
+    return comparison ? formatComparison(comparison, 'figure') : formatNumber(null);
   }
 
   function formatMissingReason(): string | undefined {
@@ -63,8 +61,12 @@ export function OutlookTiles({ run, report }: ReportPartProps): ReactElement {
         <Statistic
           testID="normal-comparison"
           label={translate('results.comparison.normal')}
-          value={formatComparison(normalComparison)}
-          caption={hasFutureDays ? formatLastYearCaption() : undefined}
+          value={formatFigure(normalComparison)}
+          caption={
+            hasFutureDays && lastYearComparison
+              ? formatComparison(lastYearComparison, 'lastYearCaption')
+              : undefined
+          }
         />
       </Card>
       {!hasFutureDays && (
@@ -72,7 +74,7 @@ export function OutlookTiles({ run, report }: ReportPartProps): ReactElement {
           <Statistic
             testID="last-year-comparison"
             label={translate('results.comparison.lastYear')}
-            value={formatComparison(lastYearComparison)}
+            value={formatFigure(lastYearComparison)}
             caption={formatMissingReason()}
           />
         </Card>

@@ -74,7 +74,6 @@ export function InputsCard({ form, errors, updateForm }: SimulationFormState): R
         <NumberField
           label={translate('simulator.fields.base')}
           placeholder={translate('simulator.none')}
-          unit={translate('common.units.celsius')}
           value={form.base}
           isInvalid={errors.base !== null}
           onChangeText={(base) => updateForm({ base })}

@@ -1,7 +1,6 @@
 import Wheat from 'lucide-react-native/icons/wheat';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { findPreset, type Preset } from '@/domain/presets';
@@ -29,6 +28,11 @@ export function PresetCard({ form, updateForm }: SimulationFormState): ReactElem
     setIsSheetVisible(false);
   }
 
+  function clearPreset(): void {
+    updateForm({ presetId: null });
+    setIsSheetVisible(false);
+  }
+
   return (
     <>
       <ListCard>
@@ -40,23 +44,12 @@ export function PresetCard({ form, updateForm }: SimulationFormState): ReactElem
           }
           onPress={() => setIsSheetVisible(true)}
         />
-        {preset && (
-          <PresetSourceNote
-            preset={preset}
-            action={
-              <Button
-                variant="text"
-                isCompact
-                label={translate('simulator.presets.clear')}
-                onPress={() => updateForm({ presetId: null })}
-              />
-            }
-          />
-        )}
+        {preset && <PresetSourceNote preset={preset} />}
       </ListCard>
       <PresetSheet
         isVisible={isSheetVisible}
         onChoose={choosePreset}
+        onClear={preset ? clearPreset : undefined}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

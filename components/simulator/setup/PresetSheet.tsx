@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -13,10 +14,17 @@ import { useTranslation } from '@/hooks/useTranslation';
 interface PresetSheetProps {
   isVisible: boolean;
   onChoose: (preset: Preset) => void;
+  /** Given while a preset is chosen. */
+  onClear?: () => void;
   onClose: () => void;
 }
 
-export function PresetSheet({ isVisible, onChoose, onClose }: PresetSheetProps): ReactElement {
+export function PresetSheet({
+  isVisible,
+  onChoose,
+  onClear,
+  onClose,
+}: PresetSheetProps): ReactElement {
   const { translate } = useTranslation();
   const { formatPresetName, formatPresetDetails } = usePresetTexts();
   return (
@@ -25,6 +33,16 @@ export function PresetSheet({ isVisible, onChoose, onClose }: PresetSheetProps):
       onClose={onClose}
       title={translate('simulator.presets.choose')}
       message={translate('simulator.presets.message')}
+      footer={
+        onClear && (
+          <Button
+            variant="secondary"
+            isCompact
+            label={translate('simulator.presets.clear')}
+            onPress={onClear}
+          />
+        )
+      }
     >
       {PRESET_CATEGORIES.map((category) => (
         <View key={category}>
