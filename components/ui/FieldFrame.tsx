@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -32,8 +33,16 @@ export function FieldFrame({
   children,
 }: FieldFrameProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
-    <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <View
+      style={[
+        styles.frame,
+        isNarrow && styles.narrow,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
       <View style={styles.content}>
         <AppText variant="caption" color="muted">
           {label}
@@ -59,6 +68,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.raised,
     backgroundColor: colors.raised,
   },
+  narrow: { paddingHorizontal: 10 },
   focused: { borderColor: colors.accentText },
   invalid: { borderColor: colors.danger },
   content: { flex: 1, paddingVertical: 7 },

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { AppText } from './AppText';
@@ -30,6 +31,7 @@ export function SelectField({
   testID,
 }: SelectFieldProps) {
   const { translate } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.field}>
       <Touchable
@@ -46,7 +48,11 @@ export function SelectField({
           isInvalid={isInvalid || Boolean(error)}
           trailing={icon && <Icon icon={icon} size={18} color="muted" />}
         >
-          <AppText variant="heading" color={isDisabled ? 'muted' : 'text'} style={styles.value}>
+          <AppText
+            variant={isNarrow ? 'bodyStrong' : 'heading'}
+            color={isDisabled ? 'muted' : 'text'}
+            style={styles.value}
+          >
             {valueText}
           </AppText>
         </FieldFrame>
