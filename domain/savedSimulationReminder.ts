@@ -1,7 +1,7 @@
 import { addDays, getEarlierDate, getJapanDate, getJapanMidnight, type IsoDate } from './calendar';
 import { getHeadlineDate, type SavedEntry } from './savedSimulationList';
 
-export const REMINDER_DAY_CHOICES = [0, 1, 3, 5, 7, 14] as const;
+export const REMINDER_DAY_CHOICES = [0, 1, 3, 7, 14] as const;
 export const DEFAULT_REMINDER_DAYS = 3;
 /** In Japan time. */
 export const REMINDER_HOUR = 7;

@@ -1,84 +1,70 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { shallowEqual, useStore } from 'react-redux';
 
-import { addDays, getEarlierDate, type IsoDate } from '@/domain/calendar';
-import type { SavedSimulation } from '@/domain/savedSimulation';
 import {
   getCurrentSnapshot,
-  getSettingsKey,
   refreshSnapshot,
   type ResultSnapshot,
 } from '@/domain/savedSimulationSnapshot';
-import { getDownloadRange } from '@/domain/simulationRun';
-import { toSimulationInput } from '@/domain/simulationSettings';
-import { createMeansResource, listObservationResources } from '@/services/weather/resources';
+import {
+  createRefreshJob,
+  listJobResources,
+  type RefreshJob,
+} from '@/store/savedSimulations/refreshJobs';
 import { resultsRefreshed } from '@/store/savedSimulations/resultsSlice';
+import { selectRunnableSimulations, selectSortedEntries } from '@/store/savedSimulations/selectors';
 import type { RootState } from '@/store/types';
 
+import { useAppSelector } from './useRedux';
 import { useStationResources } from './useStationResources';
 import { useToday } from './useToday';
 
-/** The other simulations wait for a later task, so that a long list never blocks a touch. */
-const RUNS_PER_TASK = 2;
 /** Every dispatch re-sorts the list and rewrites the stored results. */
 const RESULTS_PER_DISPATCH = 50;
 
-function createJob(simulation: SavedSimulation, today: IsoDate) {
-  const { stationId } = simulation;
-  const input = toSimulationInput(simulation, today);
-  return {
-    simulation,
-    normalsResource: { kind: 'normals', stationId } as const,
-    historyResource: createMeansResource(
-      stationId,
-      addDays(getEarlierDate(input.referenceToday, today), -1),
-    ),
-    yearResources: listObservationResources(stationId, getDownloadRange(input, today)),
-  };
-}
-
 /**
- * Re-runs `simulations` whenever their weather or the date changes, and stores the results on the
- * device. Simulations on one station share their downloads. The list must keep its identity.
+ * Re-runs the saved simulations, in the order of Home's list, whenever their weather or the date
+ * changes, and stores the results on the device. Simulations on one station share their downloads.
  */
-export function useResultRefresh(simulations: readonly SavedSimulation[]): void {
+export function useResultRefresh(): void {
   const store = useStore<RootState>();
   const today = useToday();
-  const jobs = useMemo(
-    () => simulations.map((simulation) => createJob(simulation, today)),
+  const simulations = useAppSelector(selectRunnableSimulations);
+  const jobById = useMemo(
+    () =>
+      new Map(
+        simulations.map((simulation) => [simulation.id, createRefreshJob(simulation, today)]),
+      ),
     [simulations, today],
   );
   const { getState } = useStationResources(
-    useMemo(
-      () => jobs.flatMap((job) => [job.normalsResource, ...job.yearResources, job.historyResource]),
-      [jobs],
-    ),
+    useMemo(() => listJobResources([...jobById.values()]), [jobById]),
   );
   const lastArgumentsById = useRef(new Map<string, unknown[]>());
 
   useEffect(() => {
-    const pendingJobs = [...jobs];
+    const pendingJobs = selectSortedEntries(store.getState()).flatMap(
+      ({ simulation }) => jobById.get(simulation.id) ?? [],
+    );
     let snapshotById: Record<string, ResultSnapshot> = {};
 
     /** Returns false when the job had nothing new to compute. */
-    function runJob({
-      simulation,
-      normalsResource,
-      yearResources,
-      historyResource,
-    }: (typeof jobs)[number]): boolean {
-      const { id } = simulation;
-      const normals = getState(normalsResource).payload;
-      const history = getState(historyResource).payload;
-      const yearlySeries = yearResources.flatMap((resource) => getState(resource).payload ?? []);
-      const storedSnapshot = store.getState().savedResults.latestById[id];
-      const runArguments = [getSettingsKey(simulation), today, normals, history, ...yearlySeries];
+    function runJob(job: RefreshJob): boolean {
+      const { simulation } = job;
+      const normals = getState(job.normalsResource).payload;
+      if (!normals) return false;
+      const history = getState(job.historyResource).payload;
+      const yearlySeries = job.yearResources.flatMap(
+        (resource) => getState(resource).payload ?? [],
+      );
+      const storedSnapshot = store.getState().savedResults.latestById[simulation.id];
+      const runArguments = [job.settingsKey, today, normals, history, ...yearlySeries];
       if (
-        !normals ||
-        (storedSnapshot && shallowEqual(lastArgumentsById.current.get(id), runArguments))
+        storedSnapshot &&
+        shallowEqual(lastArgumentsById.current.get(simulation.id), runArguments)
       )
         return false;
-      lastArgumentsById.current.set(id, runArguments);
+      lastArgumentsById.current.set(simulation.id, runArguments);
 
       const previousSnapshot = getCurrentSnapshot(simulation, storedSnapshot);
       const snapshot = refreshSnapshot(
@@ -88,7 +74,7 @@ export function useResultRefresh(simulations: readonly SavedSimulation[]): void 
         today,
       );
       if (JSON.stringify(snapshot) !== JSON.stringify(previousSnapshot))
-        snapshotById[id] = snapshot;
+        snapshotById[simulation.id] = snapshot;
       return true;
     }
 
@@ -97,13 +83,11 @@ export function useResultRefresh(simulations: readonly SavedSimulation[]): void 
       snapshotById = {};
     }
 
+    /** One run per task, so that a long list never blocks a touch. */
     function runTask(): void {
-      let runCount = 0;
-      while (runCount < RUNS_PER_TASK) {
-        const job = pendingJobs.shift();
-        if (!job) return dispatchResults();
-        if (runJob(job)) runCount += 1;
-      }
+      let job = pendingJobs.shift();
+      while (job && !runJob(job)) job = pendingJobs.shift();
+      if (!job) return dispatchResults();
       if (Object.keys(snapshotById).length >= RESULTS_PER_DISPATCH) dispatchResults();
       timer = setTimeout(runTask, 0);
     }
@@ -113,5 +97,5 @@ export function useResultRefresh(simulations: readonly SavedSimulation[]): void 
       clearTimeout(timer);
       dispatchResults();
     };
-  }, [getState, jobs, store, today]);
+  }, [getState, jobById, store, today]);
 }

@@ -140,6 +140,15 @@ describe('a re-run', () => {
     expect(screen.queryByText(/^Moved/)).toBeNull();
   });
 
+  test('opens Plans when the server answers that the station is locked', async () => {
+    const app = await renderAccount([{ stationId: ebina }]);
+    await openDetail();
+    app.api.setEntitlement(EMAIL, null);
+    app.api.hangRoute('GET /entitlement');
+    await press('Re-run');
+    expect(screen.getByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
+  });
+
   test('says so when it could not get new data', async () => {
     const app = await renderAccount();
     await openDetail();

@@ -166,6 +166,12 @@ describe('the list', () => {
     expect(listCardNames()).toEqual(expectedNames);
   });
 
+  test('mounts only the first cards of 500', async () => {
+    await renderAccount(createPlots(500));
+    expect(listCardNames().length).toBeGreaterThan(0);
+    expect(listCardNames().length).toBeLessThan(50);
+  });
+
   test('does not claim to be empty before the account has answered', async () => {
     await renderAccount([{}], { arrange: ({ api }) => api.hangRoute('GET /simulations') });
     expect(screen.queryByText('No saved simulations yet')).toBeNull();

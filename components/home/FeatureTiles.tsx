@@ -10,6 +10,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useSimulatorNavigation } from '@/hooks/useSimulatorNavigation';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -22,9 +23,10 @@ interface TileProps {
 }
 
 function Tile({ icon, title, subtitle, isAccented = false, onPress }: TileProps) {
+  const padding = useIsNarrow() ? SPACING.gap : SPACING.gutter;
   const Container = isAccented ? HeroCard : Card;
   return (
-    <Container onPress={onPress} accessibilityLabel={title} style={styles.tile}>
+    <Container onPress={onPress} accessibilityLabel={title} style={[styles.tile, { padding }]}>
       <IconCircle
         icon={icon}
         color={isAccented ? 'accent' : 'text'}
@@ -66,5 +68,5 @@ export function FeatureTiles() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: 20, padding: SPACING.gutter },
+  tile: { flexGrow: 1, gap: 20 },
 });

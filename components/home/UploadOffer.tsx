@@ -34,7 +34,7 @@ export function UploadOffer() {
       <AppText variant="secondary" color="muted" style={styles.message}>
         {translate('home.upload.message')}
       </AppText>
-      <EqualColumns minColumnWidth={150}>
+      <EqualColumns>
         <Button
           variant="secondary"
           isCompact

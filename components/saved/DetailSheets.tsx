@@ -43,8 +43,8 @@ export function DetailSheets({ entry, openSheet, onClose, onDelete }: DetailShee
       />
       <ConfirmationSheet
         isVisible={openSheet === 'delete'}
-        title={translate('saved.detail.deleteTitle', { name })}
-        message={translate('saved.detail.deleteMessage')}
+        title={translate('saved.detail.deleteTitle')}
+        message={translate('saved.detail.deleteMessage', { name })}
         confirmLabel={translate('common.delete')}
         isDestructive
         onConfirm={confirmDeletion}

@@ -67,7 +67,7 @@ export function EditableDetail({ entry, onDelete }: { entry: SavedEntry; onDelet
             label={translate('saved.detail.edit')}
             onPress={() => editSimulation(simulation)}
           />
-          <RerunButton report={report} />
+          <RerunButton report={report} stationId={simulation.stationId} />
         </EqualColumns>
       }
     >

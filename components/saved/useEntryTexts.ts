@@ -88,6 +88,16 @@ export function useEntryTexts(entry: SavedEntry): EntryTexts {
     };
   }
 
+  function formatLikelyNote(): string | null {
+    const { likelyRange } = snapshot;
+    if (!likelyRange) return null;
+    const repeatsStatus =
+      snapshot.status === 'notReached' && likelyRange.low === null && likelyRange.high === null;
+    return repeatsStatus
+      ? null
+      : translate('saved.card.likely', { range: formatLikelyRange(likelyRange) });
+  }
+
   function formatDataNote(): string {
     const { lastObservedDate, filledDayCount, referenceToday, resultEnd } = snapshot;
     const isObservationDateShown =
@@ -113,8 +123,7 @@ export function useEntryTexts(entry: SavedEntry): EntryTexts {
     isStatusPositive: POSITIVE_STATUSES.includes(dateStatus.type),
     progress: getProgressTexts(),
     outlook: joinPresent([
-      snapshot.likelyRange &&
-        translate('saved.card.likely', { range: formatLikelyRange(snapshot.likelyRange) }),
+      formatLikelyNote(),
       headlineDate &&
         snapshot.secondEndDate &&
         translate('saved.card.window', {

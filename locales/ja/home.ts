@@ -12,7 +12,7 @@ export const home = {
     noRecentData: '%{station}の最近の観測値はまだ届いていません。',
     offline: '保存したシミュレーションは、最後の結果を表示しています。',
   },
-  search: { title: '気象データ検索', subtitle: '気温・雨・日照を見る' },
+  search: { title: '気象データ検索', subtitle: '気温・雨・日照' },
   simulator: { title: '積算温度の計算', subtitle: '収穫日を予測する' },
   savedTitle: '保存したシミュレーション',
   exportAll: 'すべてCSVに書き出す',
@@ -21,16 +21,17 @@ export const home = {
   noMatchMessage: '別の名前や地点名でお試しください。',
   finished: '終了したもの（%{count}件）',
   empty: {
-    title: '保存したシミュレーションはまだありません',
-    message: '計算結果を保存すると、新しい観測値が届くたびにここで更新されます。',
+    title: 'まだ保存していません',
+    message: '計算結果を保存しておくと、\n新しい観測値で毎日更新されます。',
     action: '計算をはじめる',
   },
   upload: {
     title: 'お試しで保存した%{count}件があります',
-    message: 'アカウントに移すと、ほかの端末でも使えます。移さなくても、この端末には残ります。',
-    accept: 'アカウントに移す',
-    decline: 'この端末に残す',
-    done: 'アカウントに移しました',
+    message:
+      'アカウントに引き継ぐと、ほかの端末でも使えます。引き継がなくても、この端末には残ります。',
+    accept: '引き継ぐ',
+    decline: '端末に残す',
+    done: 'アカウントに引き継ぎました',
   },
   sync: {
     unsentTitle: '未送信の変更が%{count}件あります',
