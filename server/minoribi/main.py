@@ -1,5 +1,6 @@
 """Production entry point: `uvicorn minoribi.main:app`."""
 
+import gc
 import logging
 
 from minoribi.api.request_log import configure_logging
@@ -19,3 +20,6 @@ app = create_app(
     store_verifiers=create_store_verifiers(settings.billing),
     clock=get_system_time,
 )
+
+# Exempts the loaded modules from garbage collection, which runs often under many connections.
+gc.freeze()

@@ -73,7 +73,9 @@ def test_malformed_request_id_is_replaced(client):
 def test_log_holds_no_password_token_or_address(client, log_path, environment):
     token = sign_up(client).json()["token"]
     client.get("/account", headers=build_auth_headers(token))
-    wait_for_log_line(log_path, client.get("/auth/confirm", params={"token": "mail-link-token"}))
+    wait_for_log_line(
+        log_path, client.get("/auth/confirm-email", params={"token": "mail-link-token"})
+    )
 
     secrets = [PASSWORD, token, "mail-link-token", "@example.com", environment["SECRET_KEY"]]
     assert [secret for secret in secrets if secret in log_path.read_text()] == []
