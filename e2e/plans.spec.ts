@@ -1,6 +1,5 @@
 import type { FakeBilling } from '@/dev/fakes/billing';
 
-import { TEST_PASSWORD } from './support/device';
 import { expect, test } from './support/fixtures';
 import {
   ALL_PRICE,
@@ -9,6 +8,7 @@ import {
   openPlans,
   pressOsakaStation,
 } from './support/plans';
+import { submitSignIn } from './support/signIn';
 
 test('a locked station opens after signing in and buying', async ({ app }) => {
   const { translate } = app;
@@ -16,14 +16,12 @@ test('a locked station opens after signing in and buying', async ({ app }) => {
   await app.open();
   await pressOsakaStation(app);
   await app.press(translate('plans.signInToBuy'));
-  await app.fill(translate('account.email'), email);
-  await app.page.getByLabel(translate('account.password'), { exact: true }).fill(TEST_PASSWORD);
-  await app.press(translate('account.signIn.submit'));
+  await submitSignIn(app, email);
 
   await buyPrefecturePlan(app);
+  const observations = app.page.waitForResponse(/\/observations\?stationId=demo-osaka/);
   await app.press(translate('plans.openStation', { station: 'Osaka' }));
   await app.press(translate('home.search.title'));
-  const observations = app.page.waitForResponse(/\/observations\?stationId=demo-osaka/);
   await app.press(translate('search.fetch'));
 
   expect((await observations).status()).toBe(200);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { listPurchasablePlans, type PlanId } from '@/domain/plans';
+import { listPurchasablePlans, type PlanId, type Subscription } from '@/domain/plans';
 import type { Station } from '@/services/api/generated';
 import type { PlanOrder } from '@/store/purchaseThunks';
 
@@ -10,8 +10,9 @@ import { type PlanPricesState, usePlanPrices } from './usePlanPrices';
 import { useCurrentStation } from './useStation';
 
 export interface PlanOffer extends PlanPricesState {
+  /** With an active subscription, the offer is an upgrade or nothing. */
+  subscription: Subscription | null;
   planIds: PlanId[];
-  isUpgrade: boolean;
   selectedPlanId: PlanId | null;
   prefectureCode: number | null;
   /** Null while the selection is incomplete. */
@@ -23,13 +24,13 @@ export interface PlanOffer extends PlanPricesState {
 /** What the user can buy and has selected. The prefecture starts as that of `requestedStation`. */
 export function usePlanOffer(requestedStation: Station | null): PlanOffer {
   const { billing } = useAdapters();
-  const { entitlement } = useAccess();
+  const { entitlement, isPaid } = useAccess();
   const currentStation = useCurrentStation();
   const pricesState = usePlanPrices();
   const [chosenPlanId, selectPlan] = useState<PlanId | null>(null);
   const [chosenPrefectureCode, selectPrefecture] = useState<number | null>(null);
 
-  const subscription = entitlement?.subscription ?? null;
+  const subscription = isPaid ? (entitlement?.subscription ?? null) : null;
   const planIds = listPurchasablePlans(subscription, billing.store);
   const selectedPlanId = planIds.find((planId) => planId === chosenPlanId) ?? planIds[0] ?? null;
   const prefectureCode =
@@ -47,7 +48,7 @@ export function usePlanOffer(requestedStation: Station | null): PlanOffer {
   return {
     ...pricesState,
     planIds,
-    isUpgrade: subscription !== null,
+    subscription,
     selectedPlanId,
     prefectureCode,
     order: buildOrder(),

@@ -57,6 +57,15 @@ describe('offer', () => {
     expect(screen.getByText(/plan ended on/)).toBeVisible();
   });
 
+  test('offers both plans once a subscription has expired offline', async () => {
+    const app = await openPlans({ now: '2027-03-31T14:59:00Z', arrange: subscribeToTokyo() });
+    await app.setOffline(true);
+
+    await app.advanceTime(120_000);
+
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+  });
+
   test("offers nothing beside the other store's subscription", async () => {
     await openPlans({ arrange: subscribeToTokyo('google') });
 

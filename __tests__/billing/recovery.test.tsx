@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_EMAILS } from '@/dev/fakeApi';
 import { createFakeBilling } from '@/dev/fakes/billing';
+import { CONFIRMATION_RETRY_INTERVAL_MS } from '@/hooks/usePurchaseRecovery';
 
 import { press, renderApp, settle } from '../support/renderApp';
 import {
@@ -34,7 +35,7 @@ describe('a payment that the server has not confirmed', () => {
   test('cannot be bought again', async () => {
     await buyDuringOutage();
 
-    expect(screen.getByText('Your purchase is not confirmed yet')).toBeVisible();
+    expect(screen.getByText('Purchase not confirmed yet')).toBeVisible();
     expect(screen.queryByRole('button', { name: BUY_PREFECTURE_PLAN })).toBeNull();
   });
 
@@ -53,6 +54,14 @@ describe('a payment that the server has not confirmed', () => {
 
     expect(screen.getByRole('button', { name: 'Plan: Paid' })).toBeVisible();
     expect(app.adapters.billing.getUnfinishedPurchases()).toEqual([]);
+  });
+
+  test('is retried while the app stays open', async () => {
+    const app = await buyDuringOutage();
+
+    await app.advanceTime(CONFIRMATION_RETRY_INTERVAL_MS);
+
+    expect(screen.getByText('Thank you. Your plan is now active.')).toBeVisible();
   });
 
   test('is delivered when the connection returns', async () => {

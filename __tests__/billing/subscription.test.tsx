@@ -25,7 +25,7 @@ test("opens the store's subscription settings", async () => {
   await openPlans({ arrange: subscribeToTokyo() });
   Linking.openURL.mockResolvedValue(true);
 
-  await press(/^Cancel or manage payment/);
+  await press(/^Manage or cancel/);
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
 });

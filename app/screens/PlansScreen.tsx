@@ -21,13 +21,13 @@ import { trackEvent } from '@/store/usageEventThunks';
 export function PlansScreen({ route }: ScreenProps<'Plans'>) {
   const { translate } = useTranslation();
   const dispatch = useAppDispatch();
-  const { entitlement, isPaid, canUseStation } = useAccess();
+  const { canUseStation } = useAccess();
   const outcome = useAppSelector((state) => state.purchase.outcome);
   const station = useStation(route.params?.stationId ?? null);
   const requestedStation = station?.isTrial ? null : station;
   const offer = usePlanOffer(requestedStation);
   const isUnlocked = requestedStation !== null && canUseStation(requestedStation);
-  const subscription = isPaid ? entitlement?.subscription : null;
+  const { subscription } = offer;
   const isComplete =
     isUnlocked ||
     (!requestedStation && (outcome?.status === 'purchased' || outcome?.status === 'restored'));
@@ -43,11 +43,14 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>) {
       title={translate('plans.title')}
       onRefresh={() => dispatch(refreshEntitlement())}
       footer={
-        <PlansFooter
-          offer={offer}
-          unlockedStation={isUnlocked ? requestedStation : null}
-          isComplete={isComplete}
-        />
+        !isOpenOutcome(outcome) && (
+          <PlansFooter
+            offer={offer}
+            outcome={outcome}
+            unlockedStation={isUnlocked ? requestedStation : null}
+            isComplete={isComplete}
+          />
+        )
       }
     >
       {isOpenOutcome(outcome) ? (

@@ -35,7 +35,7 @@ export function PlanOptions({ offer }: { offer: PlanOffer }) {
 
   return (
     <>
-      {offer.isUpgrade && <SectionHeading title={translate('plans.upgradeHeading')} />}
+      {offer.subscription && <SectionHeading title={translate('plans.upgradeHeading')} />}
       {offer.hasFailed && (
         <Notice
           tone="warning"
@@ -59,7 +59,7 @@ export function PlanOptions({ offer }: { offer: PlanOffer }) {
         ))}
       </View>
       <View style={styles.terms}>
-        {offer.isUpgrade && (
+        {offer.subscription && (
           <AppText variant="caption" color="muted">
             {translate('plans.upgradeTerms')}
           </AppText>
@@ -75,5 +75,5 @@ export function PlanOptions({ offer }: { offer: PlanOffer }) {
 
 const styles = StyleSheet.create({
   cards: { gap: SPACING.gap },
-  terms: { paddingHorizontal: SPACING.tight },
+  terms: { gap: SPACING.tight, paddingHorizontal: SPACING.tight },
 });

@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUser } from '@/hooks/useUser';
 import type { Station } from '@/services/api/generated';
-import { isOpenOutcome } from '@/store/purchaseSlice';
+import type { ClosedOutcome } from '@/store/purchaseSlice';
 import { buyPlan, restorePurchases } from '@/store/purchaseThunks';
 import { chooseStation } from '@/store/sessionThunks';
 
@@ -18,19 +18,20 @@ const STATION_PICKER_ROUTES = ['StationPicker', 'RegionStations', 'Plans'];
 
 interface PlansFooterProps {
   offer: PlanOffer;
+  outcome: ClosedOutcome | null;
   /** The station that the user asked for, once the plan opens it. */
   unlockedStation: Station | null;
   /** True when the user has got what they came for. */
   isComplete: boolean;
 }
 
-export function PlansFooter({ offer, unlockedStation, isComplete }: PlansFooterProps) {
+export function PlansFooter({ offer, outcome, unlockedStation, isComplete }: PlansFooterProps) {
   const { translate } = useTranslation();
   const { formatName } = useFormatters();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const user = useUser();
-  const { operation, outcome } = useAppSelector((state) => state.purchase);
+  const operation = useAppSelector((state) => state.purchase.operation);
 
   /** Finishes the choice that the lock interrupted, and returns to the screen that asked for it. */
   function openStation(station: Station) {
@@ -62,10 +63,10 @@ export function PlansFooter({ offer, unlockedStation, isComplete }: PlansFooterP
         />
       );
     }
-    if (!offer.selectedPlanId || isOpenOutcome(outcome)) return null;
+    if (!offer.selectedPlanId) return null;
     const { order } = offer;
     const price = offer.prices?.[offer.selectedPlanId];
-    const labelKey = offer.isUpgrade ? 'plans.upgrade' : 'plans.buy';
+    const labelKey = offer.subscription ? 'plans.upgrade' : 'plans.buy';
     return (
       <Button
         label={price ? translate(labelKey, { price }) : translate('plans.buyWithoutPrice')}
@@ -78,7 +79,7 @@ export function PlansFooter({ offer, unlockedStation, isComplete }: PlansFooterP
 
   return (
     <>
-      {outcome && !isOpenOutcome(outcome) && <OutcomeNote outcome={outcome} />}
+      {outcome && <OutcomeNote outcome={outcome} />}
       {renderMainButton()}
       {!isComplete && (
         <Button

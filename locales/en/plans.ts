@@ -32,10 +32,10 @@ export const plans: Translation<typeof source> = {
     statuses: { active: 'Active', expired: 'Expired', revoked: 'Refunded' },
     until: 'until %{date}',
     noPrefecture: 'No prefecture chosen',
-    expired: 'Your %{plan} ended on %{date}. Your saved simulations are still here.',
-    revoked: 'Your %{plan} ended with a refund. Your saved simulations are still here.',
-    manage: 'Cancel or manage payment',
-    manageIn: 'Opens your %{store} settings',
+    expired: '%{plan} ended on %{date}. Your saved simulations are still here.',
+    revoked: '%{plan} ended with a refund. Your saved simulations are still here.',
+    manage: 'Manage or cancel',
+    manageIn: '%{store} settings',
     otherStore:
       'This plan is billed to your %{store} account. Change or cancel it on the phone where you bought it.',
   },
@@ -77,9 +77,9 @@ export const plans: Translation<typeof source> = {
     pendingTitle: 'Waiting for your payment',
     pendingMessage:
       'Your plan starts by itself once the payment is approved or completed. You can close the app.',
-    unconfirmedTitle: 'Your purchase is not confirmed yet',
+    unconfirmedTitle: 'Purchase not confirmed yet',
     unconfirmedMessage:
-      'Your payment went through, so there is no need to buy again. Your plan starts by itself as soon as our server can be reached.',
+      'Your payment went through, so there is no need to buy again. Your plan starts as soon as we can confirm it.',
     check: 'Check again',
     unchanged: 'Not confirmed yet',
     dismiss: 'Back to the plans',
