@@ -14,7 +14,7 @@ import {
 export const MAX_SEARCH_DAYS = 366;
 const DEFAULT_SEARCH_DAYS = 30;
 
-export const QUICK_RANGE_IDS = ['lastSevenDays', 'lastMonth', 'thisYear'] as const;
+const QUICK_RANGE_IDS = ['lastSevenDays', 'lastMonth', 'thisYear'] as const;
 export type QuickRangeId = (typeof QUICK_RANGE_IDS)[number];
 
 export interface QuickRange {

@@ -88,6 +88,20 @@ test('a shorter search replaces the rows of a long table', async ({ app, page })
   await expect(page.getByTestId('pinned-table-header')).toHaveCount(0);
 });
 
+test('a narrow window still shows both values of a row', async ({ app, page }) => {
+  await page.setViewportSize({ width: 280, height: 844 });
+  await app.open();
+  await fetchRange(app, '2024-07-01', '2024-07-01');
+  await app.press('Max / min', 'radio');
+  await app.press('Table', 'tab');
+  await expect(
+    page
+      .getByTestId('table-row')
+      .getByText(/^\d+\.\d$/)
+      .filter({ visible: true }),
+  ).toHaveCount(2);
+});
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true, viewport: { width: 390, height: 700 } });
 

@@ -6,6 +6,8 @@ import type { DailyColumn } from '@/domain/weather';
 
 import { createFrame, dailyValuesArbitrary } from './fixtures';
 
+fc.configureGlobal({ seed: 1 });
+
 /** The fixture frame is 100 points high for a domain of 0 to 100, so a bar's height is its value. */
 function layOutBars(values: DailyColumn) {
   return getBars(values, createPlotScale(createFrame(values.length)));

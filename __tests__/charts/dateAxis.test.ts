@@ -6,6 +6,8 @@ import { addDays, getDateParts } from '@/domain/calendar';
 
 import { createFrame } from './fixtures';
 
+fc.configureGlobal({ seed: 1 });
+
 const formatLabel: FormatDateTick = (date, unit) => {
   const { year, month, day } = getDateParts(date);
   return { day: `${month}/${day}`, month: `${month}月`, year: `${year}年` }[unit];

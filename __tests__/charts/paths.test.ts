@@ -10,6 +10,8 @@ import {
 
 import { dailyValuesArbitrary } from './fixtures';
 
+fc.configureGlobal({ seed: 1 });
+
 const identityScale = { x: (dayIndex: number) => dayIndex, y: (value: number) => value };
 
 describe('line geometry', () => {

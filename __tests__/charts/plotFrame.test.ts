@@ -4,6 +4,8 @@ import { createPlotScale, getDayIndexAt } from '@/components/charts/geometry/plo
 
 import { createFrame } from './fixtures';
 
+fc.configureGlobal({ seed: 1 });
+
 describe('getDayIndexAt', () => {
   it('inverts the x scale', () => {
     fc.assert(

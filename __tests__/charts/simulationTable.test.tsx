@@ -69,6 +69,15 @@ describe('simulation table', () => {
     );
   });
 
+  it('ignores a layout event from a row that a shorter table has removed', () => {
+    listRowLabels(createRun());
+    const { onLayout } = screen
+      .UNSAFE_getAllByProps({ index: 10 })
+      .flatMap((node) => node.findAllByType('View'))[0].props;
+    screen.rerender(<SimulationTable {...createRun({ endDate: '2026-08-11' })} />);
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 44 } } })).not.toThrow();
+  });
+
   it('mounts only a window of 731 rows', () => {
     expect(listRowLabels(createTargetRun(20_000)).length).toBeLessThan(100);
   });

@@ -8,6 +8,8 @@ import {
 
 import { createBarLayer, createLineLayer, dailyValuesArbitrary } from './fixtures';
 
+fc.configureGlobal({ seed: 1 });
+
 describe('getValueDomain', () => {
   it('contains every value', () => {
     fc.assert(

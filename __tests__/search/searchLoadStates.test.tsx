@@ -71,7 +71,7 @@ describe('search load states', () => {
     const { api } = await openSearchAt(STATION_IDS.osaka);
     api.failRoute(OBSERVATIONS_ROUTE, { status: 403, code: 'station_locked' });
     await fetchPastYear();
-    expect(screen.getByText('Restore purchases')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
   });
 
   it('repeats the search for a newly chosen station', async () => {

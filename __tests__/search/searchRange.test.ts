@@ -8,6 +8,8 @@ import {
   validateSearchRange,
 } from '@/domain/searchRange';
 
+fc.configureGlobal({ seed: 1 });
+
 const BOUNDS = { startDate: '2010-01-01', endDate: '2026-08-25' };
 const dateArbitrary = fc
   .integer({ min: 0, max: 1461 })

@@ -31,24 +31,32 @@ interface ShapeProps<Layer> {
 /** Below DENSE_SLOT_WIDTH points per day, a full-width stroke merges neighbouring days into a blot. */
 const DENSE_STROKE_RATIO = 0.6;
 const DENSE_SLOT_WIDTH = 2;
+const OUTLINE_WIDTH = 1;
 
 function LineShape({ layer, frame, scale }: ShapeProps<LineLayer>): ReactElement {
+  const { colors } = useTheme();
   const segments = getSegments(layer.values, scale);
   const isolatedPoints = getIsolatedPoints(segments);
   const style = LINE_STYLES[layer.variant];
   const isDense = layer.variant === 'solid' && frame.plotWidth / frame.dayCount < DENSE_SLOT_WIDTH;
   const strokeWidth = style.strokeWidth * (isDense ? DENSE_STROKE_RATIO : 1);
+  const pathProps = {
+    ...style,
+    d: createLinePath(segments),
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+    fill: 'none',
+  } as const;
   return (
     <G>
+      {layer.hasOutline && (
+        <Path {...pathProps} stroke={colors.card} strokeWidth={strokeWidth + 2 * OUTLINE_WIDTH} />
+      )}
       <Path
+        {...pathProps}
         testID={`line-${layer.variant}`}
-        d={createLinePath(segments)}
-        {...style}
-        strokeWidth={strokeWidth}
         stroke={layer.color}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-        fill="none"
+        strokeWidth={strokeWidth}
       />
       {isolatedPoints.length > 0 && (
         <Path
@@ -66,7 +74,7 @@ function MarkerShape({ layer, scale }: ShapeProps<MarkerLayer>): ReactElement {
   const { colors } = useTheme();
   const isHollow = layer.variant === 'hollow';
   const { radius, strokeWidth } = isHollow ? HOLLOW_MARKER_STYLE : SOLID_MARKER_STYLE;
-  const points = removeOverlappingPoints(getSegments(layer.values, scale).flat(), 2 * radius);
+  const points = removeOverlappingPoints(getSegments(layer.values, scale).flat(), 1.5 * radius);
   return (
     <Path
       testID={`markers-${layer.variant}`}

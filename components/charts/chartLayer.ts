@@ -9,6 +9,8 @@ export interface LineLayer {
   values: DailyColumn;
   color: string;
   variant: LineVariant;
+  /** Edges the line in the card's colour, so that it stays legible over bars. */
+  hasOutline?: boolean;
 }
 
 export interface BarLayer {

@@ -3,18 +3,17 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DateField } from '@/components/ui/DateField';
 import { EqualColumns } from '@/components/ui/EqualColumns';
 import { FieldError } from '@/components/ui/FieldError';
 import type { DateRange } from '@/domain/calendar';
 import { MAX_SEARCH_DAYS, validateSearchRange } from '@/domain/searchRange';
-import { SEARCH_DATA_TYPES } from '@/domain/searchResult';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useTranslation } from '@/hooks/useTranslation';
 import { dataTypeChosen, draftRangeChanged } from '@/store/searchSlice';
 
+import { DataTypeChips } from './DataTypeChips';
 import { QuickRanges } from './QuickRanges';
 
 interface SearchFormProps {
@@ -35,15 +34,7 @@ export function SearchForm({ range, bounds, onSubmit }: SearchFormProps): ReactE
 
   return (
     <Card style={styles.card}>
-      <ChipGroup
-        accessibilityLabel={translate('search.dataType')}
-        options={SEARCH_DATA_TYPES.map((value) => ({
-          value,
-          label: translate(`search.dataTypeChips.${value}`),
-        }))}
-        value={dataType}
-        onChange={(value) => dispatch(dataTypeChosen(value))}
-      />
+      <DataTypeChips value={dataType} onChange={(value) => dispatch(dataTypeChosen(value))} />
       <EqualColumns>
         {DATE_FIELDS.map((field) => (
           <DateField

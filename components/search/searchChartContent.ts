@@ -7,11 +7,13 @@ import type { ThemeColors } from '@/constants/theme';
 import { addDays, getDayDifference } from '@/domain/calendar';
 import type { SearchResult, SearchSeries } from '@/domain/searchResult';
 
-/** In the order of the legend and the readout. */
-const COMPARISONS = [
-  { column: 'normalValues', labelKey: 'charts.normal', variant: 'dotted' },
-  { column: 'lastYearValues', labelKey: 'charts.lastYear', variant: 'thin' },
-] as const;
+const NORMAL = { column: 'normalValues', labelKey: 'charts.normal', variant: 'dotted' } as const;
+const LAST_YEAR = {
+  column: 'lastYearValues',
+  labelKey: 'charts.lastYear',
+  variant: 'thin',
+} as const;
+const COMPARISONS = [NORMAL, LAST_YEAR];
 
 type Comparison = (typeof COMPARISONS)[number];
 
@@ -21,16 +23,25 @@ function listComparisons({ series }: SearchResult): Comparison[] {
 
 function createSeriesLayers(series: SearchSeries, colors: ThemeColors): ChartLayer[] {
   const { shape, color } = ELEMENT_STYLES[series.element];
-  const comparisonLayers = COMPARISONS.flatMap(({ column, variant }): ChartLayer[] => {
+  const createComparisonLayers = (
+    { column, variant }: Comparison,
+    hasOutline = false,
+  ): ChartLayer[] => {
     const values = series[column];
-    return values ? [{ kind: 'line', values, color: colors.muted, variant }] : [];
-  });
-  // Bars would hide the comparison lines, whereas an observed line must stay on top of them.
+    return values ? [{ kind: 'line', values, color: colors.muted, variant, hasOutline }] : [];
+  };
+  const observed = { values: series.values, color: colors[color] };
+  // Observations stay on top, except that bars would hide the normal completely.
   return shape === 'bars'
-    ? [{ kind: 'bars', values: series.values, color: colors[color] }, ...comparisonLayers]
+    ? [
+        ...createComparisonLayers(LAST_YEAR),
+        { kind: 'bars', ...observed },
+        ...createComparisonLayers(NORMAL, true),
+      ]
     : [
-        ...comparisonLayers,
-        { kind: 'line', values: series.values, color: colors[color], variant: 'solid' },
+        ...createComparisonLayers(LAST_YEAR),
+        ...createComparisonLayers(NORMAL),
+        { kind: 'line', variant: 'solid', ...observed },
       ];
 }
 

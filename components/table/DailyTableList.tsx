@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/theme';
 import { useContentPadding } from '@/hooks/useContentPadding';
 
 import type { DailyTable } from './dailyTable';
+import { ListCell } from './ListCell';
 import { TableHeader } from './TableHeader';
 import { TableRowView } from './TableRowView';
 
@@ -72,6 +73,7 @@ export function DailyTableList({
       renderItem={renderItem}
       keyExtractor={String}
       getItemType={getItemType}
+      CellRendererComponent={ListCell}
       stickyHeaderIndices={table ? STICKY_HEADER_INDICES : undefined}
       maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}

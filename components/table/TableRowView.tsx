@@ -29,6 +29,7 @@ export function TableRowView({ table, row, isSummary = false }: TableRowViewProp
   const styles = useTableStyles();
   const { translate } = useTranslation();
   const { isStacked, regularVariant, strongVariant } = useTableLayout(table);
+  const cellsWeight = table.columns.reduce((total, { weight }) => total + weight, 0);
   const isHighlighted = row.highlight !== undefined;
   return (
     <View
@@ -47,7 +48,7 @@ export function TableRowView({ table, row, isSummary = false }: TableRowViewProp
             {row.highlight}
           </AppText>
         )}
-        <View style={[styles.line, isStacked && styles.stackedLine]}>
+        <View style={!isStacked && styles.line}>
           <View style={isStacked ? styles.stackedLabel : { flex: table.labelWeight }}>
             <AppText variant={isSummary ? strongVariant : regularVariant}>{row.label}</AppText>
             {row.detail && (
@@ -56,19 +57,21 @@ export function TableRowView({ table, row, isSummary = false }: TableRowViewProp
               </AppText>
             )}
           </View>
-          {table.columns.map(({ title, weight, isSecondary }, columnIndex) => (
-            <AppText
-              key={title}
-              variant={isSecondary ? regularVariant : strongVariant}
-              align="right"
-              isTabular
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              style={{ flex: weight }}
-            >
-              {row.cells[columnIndex]}
-            </AppText>
-          ))}
+          <View style={[styles.line, !isStacked && { flex: cellsWeight }]}>
+            {table.columns.map(({ title, weight, isSecondary }, columnIndex) => (
+              <AppText
+                key={title}
+                variant={isSecondary ? regularVariant : strongVariant}
+                align="right"
+                isTabular
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={{ flex: weight }}
+              >
+                {row.cells[columnIndex]}
+              </AppText>
+            ))}
+          </View>
         </View>
       </View>
     </View>

@@ -25,6 +25,11 @@ export const useTableStyles = createThemedStyles(({ colors }) => ({
   content: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingVertical: 6 },
   separator: { borderBottomWidth: 1, borderColor: colors.border },
   line: { flexDirection: 'row', alignItems: 'center' },
-  stackedLine: { flexWrap: 'wrap' },
-  stackedLabel: { width: '100%' },
+
+  stackedLabel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.small,
+  },
 }));

@@ -31,7 +31,7 @@ defineScene(
     await capture('charts-harvest-window', { isFullHeight: true });
     await app.press(app.translate('common.table'), 'tab');
     await app.page.getByTestId('table-row').first().hover();
-    await app.page.mouse.wheel(0, 1500);
+    await app.page.mouse.wheel(0, 2000);
     await capture('charts-table');
   },
 );

@@ -4,6 +4,8 @@ import type { Device } from '../support/device';
 import { OBSERVATIONS_URL, removeObservedDays } from '../support/observations';
 import { defineScene } from './scene';
 
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
+
 async function openSearch(app: Device, stationId?: string) {
   const station = { currentStationId: stationId, recentStationIds: [], isChoiceUnsent: true };
   await app.open(stationId ? { email: 'all@example.com', storedState: { station } } : {});
@@ -55,6 +57,9 @@ defineScene('search: period lengths', async (app, capture) => {
   await capture('search-366-days', { isFullHeight: true });
   await chooseDataType(app, 'sunshine');
   await capture('search-366-days-bars', { isFullHeight: true });
+  await app.press(app.translate('search.compareLastYear'), 'checkbox');
+  await app.page.getByTestId('line-thin').waitFor();
+  await capture('search-366-days-bars-last-year', { isFullHeight: true });
   await chooseDataType(app, 'maxMin');
   await app.press(app.translate('common.table'), 'tab');
   await app.page.getByTestId('table-row').first().hover();
@@ -90,9 +95,7 @@ defineScene('search: load states', async (app, capture) => {
   );
   await fetchRange(app, '2023-07-01', '2023-07-10');
   await capture('search-loading');
-  await (
-    await pendingRoute
-  ).fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
+  await (await pendingRoute).fulfill({ status: 500, headers: CORS_HEADERS });
   await capture('search-error');
   await app.page.unroute(OBSERVATIONS_URL);
   await app.setOffline(true);
@@ -100,4 +103,19 @@ defineScene('search: load states', async (app, capture) => {
   await capture('search-offline');
   await chooseDataType(app, 'sunshine');
   await capture('search-not-observed');
+});
+
+defineScene('search: locked station', async (app, capture) => {
+  await openSearch(app, 'demo-osaka');
+  await app.page.route(OBSERVATIONS_URL, (route) =>
+    route.fulfill({
+      status: 403,
+      headers: CORS_HEADERS,
+      json: { code: 'station_locked', message: '' },
+    }),
+  );
+  await fetchRange(app, '2023-07-01', '2023-07-10');
+  await app.getControl(app.translate('plans.title'), 'heading').first().waitFor();
+  await app.press(app.translate('common.back'));
+  await capture('search-locked');
 });

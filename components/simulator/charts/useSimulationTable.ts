@@ -42,24 +42,24 @@ function createSimulationTable(
     {
       title: translate('charts.simulationTable.temperature'),
       unit: translate('common.units.celsius'),
-      weight: 36,
+      weight: 35,
       isSecondary: true,
     },
     {
       title: translate('charts.simulationTable.runningTotal'),
       unit: translate('common.units.degreeDays'),
-      weight: 58,
+      weight: 64,
     },
     ...amountElements.map((element) => ({
       title: translate(`charts.shortElements.${element}`),
       unit: translate(ELEMENT_STYLES[element].unitKey),
-      weight: 48,
+      weight: 54,
       isSecondary: true,
     })),
   ];
   return {
     labelTitle: translate('charts.date'),
-    labelWeight: 84,
+    labelWeight: 87,
     columns,
     rowCount: displayedResult.dailyValues.length,
     getRow(rowIndex) {
