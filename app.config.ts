@@ -6,7 +6,7 @@ import { version } from './package.json';
 
 const APP_IDENTIFIER = 'jp.minoribi.app';
 const SPLASH_BACKGROUND = '#0B0D0A';
-const NOTIFICATION_COLOR = '#3B6A0C';
+const ACCENT_COLORS = { light: '#3B6A0C', dark: '#C4EE6B' };
 
 const LOCATION_PURPOSE = {
   ja: '近くの観測地点を探すために現在地を使います。現在地が端末の外に送られることはありません。',
@@ -48,9 +48,12 @@ const PRIVACY_MANIFEST = {
   })),
 };
 
-const PLUGINS: NonNullable<ExpoConfig['plugins']> = [
-  // Firebase's Swift packages require dynamic linkage.
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
+const PLUGINS: Plugins = [
+  // Mods run in reverse order, so this one must precede expo-notifications.
+  './plugins/withoutPushEntitlement.ts',
+  ['./plugins/withAndroidAccentColor.ts', ACCENT_COLORS],
   ['expo-localization', { supportedLocales: ['ja', 'en'] }],
   [
     'expo-location',
@@ -61,7 +64,7 @@ const PLUGINS: NonNullable<ExpoConfig['plugins']> = [
       motionUsagePermission: false,
     },
   ],
-  ['expo-notifications', { icon: './assets/notification-icon.png', color: NOTIFICATION_COLOR }],
+  ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLORS.light }],
   ['expo-secure-store', { faceIDPermission: false }],
   [
     'expo-splash-screen',
@@ -69,7 +72,19 @@ const PLUGINS: NonNullable<ExpoConfig['plugins']> = [
   ],
 ];
 
-const FIREBASE_PLUGINS = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+/**
+ * Firebase comes from CocoaPods, which requires static frameworks. With Swift packages, the build
+ * phase of Crashlytics 26.4 fails, because it looks for the service file in the wrong directory.
+ * https://github.com/invertase/react-native-firebase/issues/9304
+ */
+const FIREBASE_PLUGINS: Plugins = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
 
 type Environment = Record<string, string | undefined>;
 
@@ -88,12 +103,13 @@ export function createAppConfig(environment: Environment): ExpoConfig {
 
   // EAS sets EAS_BUILD_PROFILE on the machine that builds, where the service files are present.
   const profile = environment.EAS_BUILD_PROFILE;
-  if (profile !== undefined && profile !== 'development') {
-    if (!isHttpsUrl(apiBaseUrl)) {
+  if (profile !== undefined) {
+    if (profile !== 'development' && !isHttpsUrl(apiBaseUrl)) {
       throw new Error(
         `The ${profile} build requires an https:// API_BASE_URL, got ${apiBaseUrl ?? 'none'}.`,
       );
     }
+    // Crashlytics' iOS build phase fails without its service file, in a development build too.
     if (!hasFirebase) {
       throw new Error(
         `The ${profile} build requires the Firebase service files; missing: ${missingServiceFiles.join(', ')}.`,
@@ -145,6 +161,7 @@ export function createAppConfig(environment: Environment): ExpoConfig {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'com.google.android.c2dm.permission.RECEIVE',
       ],
     },
     // The Firebase plugins fail without both service files.
