@@ -21,12 +21,18 @@ import { WelcomeScreen } from './screens/WelcomeScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, a rightward swipe anywhere goes back by default, including one that scrubs a chart.
+  fullScreenGestureEnabled: false,
+};
+
 /** When `hasStarted` changes, the whole stack is replaced by Home or by Welcome. */
 export function RootNavigator(): ReactElement {
   const hasStarted = useAppSelector((state) => state.session.hasStarted);
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {hasStarted ? (
         <Stack.Group>
           <Stack.Screen name="Home" component={HomeScreen} />

@@ -2,7 +2,7 @@ import { runInThisContext } from 'node:vm';
 
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { NativeDatePicker } from '@/components/ui/NativeDatePicker';
 
@@ -100,4 +100,14 @@ test('a re-render does not open another Android dialog', () => {
   screen.rerender(<NativeDatePicker {...PROPS} onConfirm={jest.fn()} onCancel={jest.fn()} />);
 
   expect(DateTimePickerAndroid.open).not.toHaveBeenCalled();
+});
+
+test('the iOS calendar is narrower than the window', () => {
+  const replacedPlatform = jest.replaceProperty(Platform, 'OS', 'ios');
+  renderPicker();
+  replacedPlatform.restore();
+
+  expect(screen.getByTestId('native-date-picker')).toHaveStyle({
+    maxWidth: Dimensions.get('window').width - 32,
+  });
 });

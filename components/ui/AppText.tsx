@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import {
@@ -39,6 +39,15 @@ function renderScriptRuns(text: string): ReactNode {
   );
 }
 
+/**
+ * iOS shrinks the font but not `lineHeight`, so text whose frame is rounded to just under one line
+ * never fits and is drawn at 4 points. https://github.com/react/react-native/issues/52642
+ */
+function getShrinkableTextStyle(lineHeight: number, maxFontScale: number): TextStyle | null {
+  if (Platform.OS !== 'ios') return null;
+  return { minHeight: lineHeight * Math.min(PixelRatio.getFontScale(), maxFontScale) + 1 };
+}
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -51,6 +60,8 @@ export function AppText({
   const { colors } = useTheme();
   const { fontRole, fontSize, lineHeight, maxFontScale } = TEXT_VARIANTS[variant];
   const sizeScale = useIsNarrow() && fontRole === 'display' ? NARROW_DISPLAY_SCALE : 1;
+  const scaledLineHeight = Math.round(lineHeight * sizeScale);
+  const maxFontSizeMultiplier = textProps.maxFontSizeMultiplier ?? maxFontScale;
   const ownText = Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');
@@ -63,19 +74,21 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       lineBreakStrategyIOS="standard"
       {...textProps}
       style={[
         {
           fontFamily,
           fontSize: Math.round(fontSize * sizeScale),
-          lineHeight: Math.round(lineHeight * sizeScale),
+          lineHeight: scaledLineHeight,
           color: colors[color],
           textAlign: align,
           includeFontPadding: false,
         },
         isTabular && TABULAR_DIGITS,
+        textProps.adjustsFontSizeToFit &&
+          getShrinkableTextStyle(scaledLineHeight, maxFontSizeMultiplier),
         style,
       ]}
     >

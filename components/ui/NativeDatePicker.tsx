@@ -1,7 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { DatePickerProps } from '@/services/adapters';
@@ -44,6 +45,8 @@ function AndroidDateDialog(props: DatePickerProps) {
 function IosDateSheet(props: DatePickerProps) {
   const { colors, isDark } = useTheme();
   const { translate, language } = useTranslation();
+  // The calendar's own width, about 330 points, exceeds the sheet's on a 320-point display.
+  const maxWidth = useWindowDimensions().width - 2 * SPACING.gutter;
   const [draftDate, setDraftDate] = useState(props.value);
   return (
     <ConfirmationSheet
@@ -63,7 +66,7 @@ function IosDateSheet(props: DatePickerProps) {
         themeVariant={isDark ? 'dark' : 'light'}
         accentColor={colors.accentText}
         onValueChange={(_event, date) => setDraftDate(toLocalIsoDate(date))}
-        style={styles.calendar}
+        style={{ alignSelf: 'center', maxWidth }}
       />
     </ConfirmationSheet>
   );
@@ -72,5 +75,3 @@ function IosDateSheet(props: DatePickerProps) {
 export function NativeDatePicker(props: DatePickerProps) {
   return Platform.OS === 'android' ? <AndroidDateDialog {...props} /> : <IosDateSheet {...props} />;
 }
-
-const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
