@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { PixelRatio, Platform, Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import {
@@ -24,6 +24,12 @@ export interface AppTextProps extends TextProps {
 
 /** Shrinks titles and figures so that a narrow screen breaks their lines where a wide one does. */
 const NARROW_DISPLAY_SCALE = 0.86;
+/**
+ * On iOS, rounding can leave a frame just shorter than its lines. The last line is then cut off, and
+ * `adjustsFontSizeToFit` shrinks to 4 points. This makes the measured height round up by one pixel.
+ * https://github.com/react/react-native/issues/53450
+ */
+export const LINE_HEIGHT_EPSILON = Platform.OS === 'ios' ? 0.001 : 0;
 const JAPANESE_DISPLAY_STYLE: TextStyle = { fontFamily: FONT_FAMILIES.japaneseStrong };
 
 /** Keeps the digits of a figure such as "9月9日" in the display face, which has no Japanese glyphs. */
@@ -39,15 +45,6 @@ function renderScriptRuns(text: string): ReactNode {
   );
 }
 
-/**
- * iOS shrinks the font but not `lineHeight`, so text whose frame is rounded to just under one line
- * never fits and is drawn at 4 points. https://github.com/react/react-native/issues/52642
- */
-function getShrinkableTextStyle(lineHeight: number, maxFontScale: number): TextStyle | null {
-  if (Platform.OS !== 'ios') return null;
-  return { minHeight: lineHeight * Math.min(PixelRatio.getFontScale(), maxFontScale) + 1 };
-}
-
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -60,8 +57,6 @@ export function AppText({
   const { colors } = useTheme();
   const { fontRole, fontSize, lineHeight, maxFontScale } = TEXT_VARIANTS[variant];
   const sizeScale = useIsNarrow() && fontRole === 'display' ? NARROW_DISPLAY_SCALE : 1;
-  const scaledLineHeight = Math.round(lineHeight * sizeScale);
-  const maxFontSizeMultiplier = textProps.maxFontSizeMultiplier ?? maxFontScale;
   const ownText = Children.toArray(children)
     .filter((child) => typeof child === 'string')
     .join('');
@@ -74,21 +69,19 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={maxFontScale}
       lineBreakStrategyIOS="standard"
       {...textProps}
       style={[
         {
           fontFamily,
           fontSize: Math.round(fontSize * sizeScale),
-          lineHeight: scaledLineHeight,
+          lineHeight: Math.round(lineHeight * sizeScale) + LINE_HEIGHT_EPSILON,
           color: colors[color],
           textAlign: align,
           includeFontPadding: false,
         },
         isTabular && TABULAR_DIGITS,
-        textProps.adjustsFontSizeToFit &&
-          getShrinkableTextStyle(scaledLineHeight, maxFontSizeMultiplier),
         style,
       ]}
     >
