@@ -27,6 +27,7 @@ jest.mock('expo-notifications', () => ({
   getAllScheduledNotificationsAsync: async () => [],
   getPermissionsAsync: async () => ({ granted: false }),
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-firebase/app', () => ({ getApps: () => [] }));
 jest.mock('@react-native-firebase/crashlytics', () => ({}));
 
