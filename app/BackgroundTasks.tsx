@@ -1,4 +1,5 @@
 import { useDeviceMonitor } from '@/hooks/useDeviceMonitor';
+import { useEntitlementRetry } from '@/hooks/useEntitlementRetry';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { usePurchaseRecovery } from '@/hooks/usePurchaseRecovery';
 import { useReminderScheduling } from '@/hooks/useReminderScheduling';
@@ -11,6 +12,7 @@ import { useUsageEventUpload } from '@/hooks/useUsageEventUpload';
 export function BackgroundTasks(): null {
   useDeviceMonitor();
   useStationCatalog();
+  useEntitlementRetry();
   useSessionEndToast();
   useSimulationSync();
   useReminderScheduling();

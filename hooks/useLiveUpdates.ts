@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { subscribeToUpdates, type UpdateType } from '@/services/liveUpdates';
 import { refreshWeather } from '@/services/weather/weatherApi';
+import { selectIsReachable } from '@/store/deviceSlice';
 import { simulationSyncRequested } from '@/store/savedSimulations/slice';
 import { refreshEntitlement } from '@/store/sessionThunks';
 
@@ -16,7 +17,7 @@ export function useLiveUpdates(): void {
   const adapters = useAdapters();
   const dispatch = useAppDispatch();
   const token = useAppSelector((state) => state.session.token);
-  const isReachable = useAppSelector(({ device }) => device.isOnline && device.isInForeground);
+  const isReachable = useAppSelector(selectIsReachable);
 
   useEffect(() => {
     if (!isReachable) return;

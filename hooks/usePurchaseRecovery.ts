@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { selectIsReachable } from '@/store/deviceSlice';
 import { recoverPurchases } from '@/store/purchaseDelivery';
 
 import { useAdapters } from './useAdapters';
@@ -15,22 +16,22 @@ export function usePurchaseRecovery(): void {
   const { billing } = useAdapters();
   const dispatch = useAppDispatch();
   const token = useAppSelector((state) => state.session.token);
-  const isActive = useAppSelector(({ device }) => device.isOnline && device.isInForeground);
+  const isReachable = useAppSelector(selectIsReachable);
   const isUnconfirmed = useAppSelector((state) => state.purchase.outcome?.status === 'unconfirmed');
 
   useEffect(() => {
-    if (!token || !isActive) return undefined;
+    if (!token || !isReachable) return undefined;
     const recover = (): void => void dispatch(recoverPurchases());
     recover();
     return billing.addPurchaseListener(recover);
-  }, [billing, dispatch, isActive, token]);
+  }, [billing, dispatch, isReachable, token]);
 
   useEffect(() => {
-    if (!isUnconfirmed || !isActive) return undefined;
+    if (!isUnconfirmed || !isReachable) return undefined;
     const timer = setInterval(
       () => void dispatch(recoverPurchases()),
       CONFIRMATION_RETRY_INTERVAL_MS,
     );
     return () => clearInterval(timer);
-  }, [dispatch, isActive, isUnconfirmed]);
+  }, [dispatch, isReachable, isUnconfirmed]);
 }

@@ -1,20 +1,19 @@
 import { useEffect } from 'react';
 
+import { selectIsReachable } from '@/store/deviceSlice';
 import { resultsPruned } from '@/store/savedSimulations/resultsSlice';
 import { selectSimulations } from '@/store/savedSimulations/selectors';
 import { simulationSyncRequested } from '@/store/savedSimulations/slice';
 import { runSimulationSync } from '@/store/savedSimulations/syncThunks';
 
 import { useAppDispatch, useAppSelector } from './useRedux';
-
-const FIRST_RETRY_DELAY_MS = 5_000;
-const MAX_RETRY_DELAY_MS = 300_000;
+import { useRetry } from './useRetry';
 
 /** Keeps the saved simulations of this phone and of the account in step. Mounted once. */
 export function useSimulationSync(): void {
   const dispatch = useAppDispatch();
   const token = useAppSelector((state) => state.session.token);
-  const isReachable = useAppSelector(({ device }) => device.isOnline && device.isInForeground);
+  const isReachable = useAppSelector(selectIsReachable);
   const sync = useAppSelector((state) => state.savedSimulations.sync);
   const simulations = useAppSelector(selectSimulations);
 
@@ -26,13 +25,7 @@ export function useSimulationSync(): void {
     if (token !== null && sync.isRequested) void dispatch(runSimulationSync());
   }, [dispatch, sync, token]);
 
-  const failureCount = sync.consecutiveFailureCount;
-  useEffect(() => {
-    if (token === null || !isReachable || failureCount === 0) return undefined;
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-    const timer = setTimeout(() => dispatch(simulationSyncRequested()), delayMs);
-    return () => clearTimeout(timer);
-  }, [dispatch, failureCount, isReachable, token]);
+  useRetry(sync.consecutiveFailureCount, () => dispatch(simulationSyncRequested()));
 
   useEffect(() => {
     dispatch(resultsPruned(simulations.map(({ id }) => id)));

@@ -1,10 +1,12 @@
 import * as valibot from 'valibot';
 
+import { getBackoffDelay } from '@/utils/backoff';
+
 import type { Adapters } from './adapters';
 
 const UPDATE_TYPES = ['observations', 'entitlement', 'simulations'] as const;
 const INVALID_TOKEN_CLOSE_CODE = 4401;
-export const FIRST_RETRY_DELAY_MS = 1_000;
+const FIRST_RETRY_DELAY_MS = 1_000;
 export const MAX_RETRY_DELAY_MS = 60_000;
 
 export type UpdateType = (typeof UPDATE_TYPES)[number];
@@ -17,7 +19,7 @@ const messageSchema = valibot.pipe(
 
 /** Exponential, with jitter so that a server restart does not bring all phones back at once. */
 function getRetryDelay(failureCount: number): number {
-  const maximumDelay = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  const maximumDelay = getBackoffDelay(failureCount, FIRST_RETRY_DELAY_MS, MAX_RETRY_DELAY_MS);
   return maximumDelay * (0.5 + Math.random() / 2);
 }
 

@@ -1,13 +1,12 @@
+/** Each thunk but signOut rejects with an ApiError. */
 import { type Credentials, normalizeEmail } from '@/domain/credentials';
 import { api } from '@/services/api/generated';
+import { UNTRACKED_REQUEST } from '@/services/api/requestOptions';
 
 import { endSession, startSession } from './sessionThunks';
 import { selectLanguage } from './settingsSlice';
 import type { AppThunk } from './types';
 import { trackEvent } from './usageEventThunks';
-
-/** Keeps the response out of the store. Each thunk but signOut rejects with an ApiError. */
-const UNTRACKED = { track: false };
 
 export const SIGN_OUT_TIMEOUT_MS = 3000;
 
@@ -15,7 +14,7 @@ export function signUp({ email, password }: Credentials): AppThunk<Promise<void>
   return async (dispatch, getState) => {
     const language = selectLanguage(getState());
     const signUpRequest = { email: normalizeEmail(email), password, language };
-    const request = dispatch(api.endpoints.signUp.initiate({ signUpRequest }, UNTRACKED));
+    const request = dispatch(api.endpoints.signUp.initiate({ signUpRequest }, UNTRACKED_REQUEST));
     await dispatch(startSession(await request.unwrap()));
     dispatch(trackEvent('signed_up'));
   };
@@ -24,7 +23,7 @@ export function signUp({ email, password }: Credentials): AppThunk<Promise<void>
 export function signIn({ email, password }: Credentials): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const signInRequest = { email: normalizeEmail(email), password };
-    const request = dispatch(api.endpoints.signIn.initiate({ signInRequest }, UNTRACKED));
+    const request = dispatch(api.endpoints.signIn.initiate({ signInRequest }, UNTRACKED_REQUEST));
     await dispatch(startSession(await request.unwrap()));
     dispatch(trackEvent('signed_in'));
   };
@@ -32,25 +31,28 @@ export function signIn({ email, password }: Credentials): AppThunk<Promise<void>
 
 /** Ends the session on this phone even if the server cannot be reached to revoke its token. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const request = dispatch(api.endpoints.signOut.initiate(undefined, UNTRACKED));
+  return async (dispatch, getState) => {
+    const userId = getState().session.user?.userId;
+    const request = dispatch(api.endpoints.signOut.initiate(undefined, UNTRACKED_REQUEST));
     const timer = setTimeout(() => request.abort(), SIGN_OUT_TIMEOUT_MS);
     await request;
     clearTimeout(timer);
-    await dispatch(endSession('signedOut'));
+    await dispatch(endSession('signedOut', userId));
   };
 }
 
 export function deleteAccount(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await dispatch(api.endpoints.deleteAccount.initiate(undefined, UNTRACKED)).unwrap();
+    await dispatch(api.endpoints.deleteAccount.initiate(undefined, UNTRACKED_REQUEST)).unwrap();
     await dispatch(endSession('accountDeleted'));
   };
 }
 
 export function resendConfirmation(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    await dispatch(api.endpoints.resendConfirmation.initiate(undefined, UNTRACKED)).unwrap();
+    await dispatch(
+      api.endpoints.resendConfirmation.initiate(undefined, UNTRACKED_REQUEST),
+    ).unwrap();
   };
 }
 
@@ -59,7 +61,7 @@ export function requestPasswordReset(email: string): AppThunk<Promise<void>> {
     const language = selectLanguage(getState());
     const passwordResetRequest = { email: normalizeEmail(email), language };
     await dispatch(
-      api.endpoints.requestPasswordReset.initiate({ passwordResetRequest }, UNTRACKED),
+      api.endpoints.requestPasswordReset.initiate({ passwordResetRequest }, UNTRACKED_REQUEST),
     ).unwrap();
   };
 }

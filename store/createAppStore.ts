@@ -12,11 +12,11 @@ import { createCrashReporting } from './crashReporting';
 import { deviceChanged } from './deviceSlice';
 import { readDeviceSettings } from './deviceThunks';
 import { createListeners } from './listeners';
-import { createUserDataStorage } from './persistence';
 import { createRootReducer } from './rootReducer';
 import { selectSavedStationIds } from './savedSimulations/selectors';
 import { refreshEntitlement, restoreSession, syncAccount } from './sessionThunks';
 import type { AppDispatch, RootState } from './types';
+import { createUserDataStorage } from './userDataStorage';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -34,13 +34,21 @@ export async function createAppStore(adapters: Adapters): Promise<AppStore> {
   });
   const services: Services = { adapters, responseCache };
 
-  function reportWriteError(error: Error): void {
-    if (!store.getState().device.isStorageFull) adapters.crashReporter.recordError(error);
-    store.dispatch(deviceChanged({ isStorageFull: true }));
-  }
+  const storage = createUserDataStorage(responseCache, {
+    onReadError(error) {
+      adapters.crashReporter.recordError(error);
+      store.dispatch(deviceChanged({ isStorageUnreadable: true }));
+    },
+    onWriteSettled(error) {
+      const isStorageFull = error !== null;
+      if (isStorageFull === store.getState().device.isStorageFull) return;
+      if (error) adapters.crashReporter.recordError(error);
+      store.dispatch(deviceChanged({ isStorageFull }));
+    },
+  });
 
   const store: AppStore = configureStore({
-    reducer: createRootReducer(createUserDataStorage(responseCache), reportWriteError),
+    reducer: createRootReducer(storage),
     middleware: (getDefaultMiddleware) =>
       // Both checks walk years of daily values on every action, and redux-persist fails one.
       getDefaultMiddleware({

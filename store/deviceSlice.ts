@@ -9,8 +9,10 @@ export interface DeviceState {
   systemLanguage: Language;
   isOnline: boolean;
   isInForeground: boolean;
-  /** True after user data could not be written, even with the cache emptied. */
+  /** True while user data cannot be written, even with the cache emptied. */
   isStorageFull: boolean;
+  /** True when a row could not be read at launch. It is not written until the next launch. */
+  isStorageUnreadable: boolean;
 }
 
 /** createAppStore replaces `today` and `systemLanguage` with the device's values. */
@@ -20,6 +22,7 @@ const initialState: DeviceState = {
   isOnline: true,
   isInForeground: true,
   isStorageFull: false,
+  isStorageUnreadable: false,
 };
 
 const deviceSlice = createSlice({
@@ -34,3 +37,8 @@ const deviceSlice = createSlice({
 
 export const { deviceChanged } = deviceSlice.actions;
 export const deviceReducer = deviceSlice.reducer;
+
+/** True while background work may use the network: online and in the foreground. */
+export function selectIsReachable({ device }: { device: DeviceState }): boolean {
+  return device.isOnline && device.isInForeground;
+}

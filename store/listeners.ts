@@ -5,19 +5,16 @@ import { baseApi } from '@/services/api/baseApi';
 import { tokenRejected } from '@/services/api/baseQuery';
 import { refreshWeather, weatherApi } from '@/services/weather/weatherApi';
 
+import { selectIsReachable } from './deviceSlice';
 import { endSession, refreshEntitlement, syncAccount } from './sessionThunks';
 import { selectLanguage } from './settingsSlice';
 import type { AppDispatch, RootState } from './types';
-
-function isReachable({ device }: RootState): boolean {
-  return device.isOnline && device.isInForeground;
-}
 
 /** Requests that follow from a change of state, whichever screen is open. */
 export function createListeners(): Middleware {
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
 
-  function onChange(
+  function listenForChange(
     select: (state: RootState) => unknown,
     effect: (dispatch: AppDispatch, state: RootState) => unknown,
   ): void {
@@ -40,27 +37,27 @@ export function createListeners(): Middleware {
     },
   });
 
-  onChange(isReachable, (dispatch, state) => {
-    if (!isReachable(state)) return;
+  listenForChange(selectIsReachable, (dispatch, state) => {
+    if (!selectIsReachable(state)) return;
     dispatch(baseApi.internalActions.onOnline());
     dispatch(refreshWeather());
     void dispatch(refreshEntitlement());
     void dispatch(syncAccount());
   });
-  onChange(
+  listenForChange(
     ({ device }) => device.today,
     (dispatch) => dispatch(refreshWeather()),
   );
   // Requests that were refused under the previous plan or token are sent again.
-  onChange(
+  listenForChange(
     ({ session }) => JSON.stringify(session.entitlement),
     (dispatch) => dispatch(refreshWeather()),
   );
-  onChange(
+  listenForChange(
     ({ session }) => session.token,
     (dispatch) => dispatch(refreshWeather()),
   );
-  onChange(selectLanguage, (dispatch) => dispatch(syncAccount()));
+  listenForChange(selectLanguage, (dispatch) => dispatch(syncAccount()));
 
   return middleware;
 }

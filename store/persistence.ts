@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer } from '@reduxjs/toolkit';
 import {
   createMigrate,
@@ -8,10 +7,6 @@ import {
   type Storage,
 } from 'redux-persist';
 import * as valibot from 'valibot';
-
-import type { ResponseCache } from '@/services/cache/responseCache';
-
-const EVICTION_STEP_BYTES = 500_000;
 
 /** How one slice is stored. Each slice has its own row, so damage to one leaves the others. */
 export interface PersistedFormat<State> {
@@ -23,28 +18,10 @@ export interface PersistedFormat<State> {
   schema: valibot.GenericSchema<unknown, Partial<State>> & { entries: valibot.ObjectEntries };
 }
 
-/** AsyncStorage that gives up cached responses when there is no room for the user's data. */
-export function createUserDataStorage(responseCache: ResponseCache): Storage {
-  async function setItem(key: string, value: string): Promise<void> {
-    try {
-      await AsyncStorage.setItem(key, value);
-    } catch (error) {
-      if (!(await responseCache.evictBytes(EVICTION_STEP_BYTES))) throw error;
-      await setItem(key, value);
-    }
-  }
-  return {
-    getItem: (key: string) => AsyncStorage.getItem(key),
-    removeItem: (key: string) => AsyncStorage.removeItem(key),
-    setItem,
-  };
-}
-
 export function persistSlice<State>(
   reducer: Reducer<State>,
   { key, version, migrations = {}, schema }: PersistedFormat<State>,
   storage: Storage,
-  onWriteError: (error: Error) => void,
 ): Reducer<State> {
   const runMigrations = createMigrate(migrations);
 
@@ -62,7 +39,6 @@ export function persistSlice<State>(
     storage,
     migrate,
     whitelist: Object.keys(schema.entries),
-    writeFailHandler: onWriteError,
     // After the default timeout of 5 s, a slow read would be overwritten by the initial state.
     timeout: 0,
   };

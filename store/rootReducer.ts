@@ -18,9 +18,9 @@ import { stationFormat, stationReducer } from './stationSlice';
 import { usageEventsFormat, usageEventsReducer } from './usageEventsSlice';
 
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from it.
-export function createRootReducer(storage: Storage, onWriteError: (error: Error) => void) {
+export function createRootReducer(storage: Storage) {
   function persist<State>(reducer: Reducer<State>, format: PersistedFormat<State>): Reducer<State> {
-    return persistSlice(reducer, format, storage, onWriteError);
+    return persistSlice(reducer, format, storage);
   }
 
   return combineReducers({

@@ -1,7 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as valibot from 'valibot';
 
-import type { AuthSession, Entitlement, UserProfile } from '@/services/api/generated';
+import {
+  api,
+  type AuthSession,
+  type Entitlement,
+  type UserProfile,
+} from '@/services/api/generated';
 
 import type { PersistedFormat } from './persistence';
 
@@ -10,13 +15,19 @@ export interface SessionState {
   hasStarted: boolean;
   /** Stored in the token store, not with the rest of this state. */
   token: string | null;
+  /** Stored with `user`, so that a stale row is never paired with another account's token. */
+  tokenSuffix: string;
   user: UserProfile | null;
   /** Its status decides access; `expiresAt` only says when to check the status again. */
   entitlement: Entitlement | null;
+  /** Consecutive entitlement requests that got no answer. */
+  entitlementFailureCount: number;
 }
 
 /** `tokenRejected` is involuntary, so the account's unsent changes outlive it. */
 export type SessionEndReason = 'signedOut' | 'accountDeleted' | 'tokenRejected';
+
+const TOKEN_SUFFIX_LENGTH = 8;
 
 const scopeSchema = valibot.picklist(['prefecture', 'all']);
 
@@ -25,6 +36,7 @@ export const sessionFormat: PersistedFormat<SessionState> = {
   version: 1,
   schema: valibot.object({
     hasStarted: valibot.boolean(),
+    tokenSuffix: valibot.optional(valibot.string(), ''),
     user: valibot.nullable(
       valibot.object({
         userId: valibot.string(),
@@ -53,8 +65,10 @@ export const sessionFormat: PersistedFormat<SessionState> = {
 const initialState: SessionState = {
   hasStarted: false,
   token: null,
+  tokenSuffix: '',
   user: null,
   entitlement: null,
+  entitlementFailureCount: 0,
 };
 
 const sessionSlice = createSlice({
@@ -64,10 +78,12 @@ const sessionSlice = createSlice({
     trialStarted(state) {
       state.hasStarted = true;
     },
-    sessionStarted: (_state, action: PayloadAction<AuthSession>) => ({
-      ...action.payload,
+    sessionStarted: (_state, { payload: { token, user } }: PayloadAction<AuthSession>) => ({
+      ...initialState,
       hasStarted: true,
-      entitlement: null,
+      token,
+      tokenSuffix: token.slice(-TOKEN_SUFFIX_LENGTH),
+      user,
     }),
     tokenRestored(state, action: PayloadAction<string>) {
       state.token = action.payload;
@@ -79,7 +95,18 @@ const sessionSlice = createSlice({
     },
     entitlementChanged(state, action: PayloadAction<Entitlement | null>) {
       state.entitlement = action.payload;
+      state.entitlementFailureCount = 0;
     },
+    /** Unconfirmed by the server, so the chosen station is remembered in case the plan was renewed. */
+    entitlementExpiryAssumed({ entitlement }) {
+      if (entitlement) entitlement.status = 'expired';
+    },
+  },
+  extraReducers: (builder) => {
+    builder.addMatcher(api.endpoints.getEntitlement.matchRejected, (state, { meta }) => {
+      // `condition` marks a call that joined a request in flight.
+      if (!meta.condition) state.entitlementFailureCount += 1;
+    });
   },
 });
 
@@ -90,6 +117,7 @@ export const {
   sessionEnded,
   accountLoaded,
   entitlementChanged,
+  entitlementExpiryAssumed,
 } = sessionSlice.actions;
 export const sessionReducer = sessionSlice.reducer;
 

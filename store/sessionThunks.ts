@@ -1,9 +1,12 @@
 import { isEntitlementActive } from '@/domain/access';
 import { api, type AuthSession } from '@/services/api/generated';
+import { FRESH_REQUEST, UNTRACKED_REQUEST } from '@/services/api/requestOptions';
 
 import {
   accountLoaded,
   entitlementChanged,
+  entitlementExpiryAssumed,
+  selectUserId,
   type SessionEndReason,
   sessionEnded,
   sessionStarted,
@@ -12,8 +15,6 @@ import {
 import { selectLanguage } from './settingsSlice';
 import { stationChosen } from './stationSlice';
 import type { AppThunk } from './types';
-
-const FRESH_REQUEST = { forceRefetch: true, subscribe: false };
 
 /** Asks the server for the entitlement. Resolves to false when no answer arrived. */
 export function refreshEntitlement(): AppThunk<Promise<boolean>> {
@@ -37,7 +38,7 @@ export function checkEntitlementExpiry(): AppThunk<Promise<void>> {
     if (adapters.clock.now() < Date.parse(entitlement.expiresAt)) return;
     const isRefreshed = getState().device.isOnline && (await dispatch(refreshEntitlement()));
     if (isRefreshed || getState().session.entitlement !== entitlement) return;
-    dispatch(entitlementChanged({ ...entitlement, status: 'expired' }));
+    dispatch(entitlementExpiryAssumed());
   };
 }
 
@@ -52,7 +53,9 @@ export function syncAccount(): AppThunk<Promise<void>> {
       ...(language !== session.user.language && { language }),
     };
     const { data: user, error } = await (Object.keys(changes).length > 0
-      ? dispatch(api.endpoints.updateAccount.initiate({ accountUpdate: changes }, { track: false }))
+      ? dispatch(
+          api.endpoints.updateAccount.initiate({ accountUpdate: changes }, UNTRACKED_REQUEST),
+        )
       : dispatch(api.endpoints.getAccount.initiate(undefined, FRESH_REQUEST)));
     if (user && !error && getState().session.token === session.token) dispatch(accountLoaded(user));
   };
@@ -74,11 +77,14 @@ export function startSession(authSession: AuthSession): AppThunk<Promise<void>> 
   };
 }
 
-/** Forgets the session on this phone, which returns the app to Welcome. */
-export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
+/**
+ * Forgets the session on this phone, which returns the app to Welcome. `userId` names the account
+ * when a 401 may already have ended its session.
+ */
+export function endSession(reason: SessionEndReason, userId?: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { adapters }) => {
-    const { user } = getState().session;
-    if (user) dispatch(sessionEnded({ reason, userId: user.userId }));
+    const endedUserId = userId ?? selectUserId(getState());
+    if (endedUserId) dispatch(sessionEnded({ reason, userId: endedUserId }));
     dispatch(api.util.resetApiState());
     // A token that stays behind is deleted by restoreSession at the next launch.
     await adapters.tokenStore.deleteToken().catch(adapters.crashReporter.recordError);
@@ -92,8 +98,8 @@ export function restoreSession(): AppThunk<Promise<void>> {
       adapters.crashReporter.recordError(error);
       return null;
     });
-    const { user } = getState().session;
-    if (token && user) dispatch(tokenRestored(token));
+    const { user, tokenSuffix } = getState().session;
+    if (user && token?.endsWith(tokenSuffix)) dispatch(tokenRestored(token));
     // The iOS keychain outlives a reinstall, and a restored backup has the user without the token.
     else if (token || user) await dispatch(endSession('tokenRejected'));
   };

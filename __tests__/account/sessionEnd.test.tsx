@@ -4,11 +4,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
-import { SIGN_OUT_TIMEOUT_MS } from '@/store/accountThunks';
+import { SIGN_OUT_TIMEOUT_MS, signOut as signOutThunk } from '@/store/accountThunks';
 import { updateSimulation } from '@/store/savedSimulations/editThunks';
 import { chooseStation } from '@/store/sessionThunks';
 
 import { createSimulation } from '../saved/fixtures';
+import { dispatchAndSettle } from '../saved/savedApp';
 import { press, renderApp } from '../support/renderApp';
 import { expectWelcome, openAccount, signOut, submitSignIn } from './actions';
 
@@ -77,6 +78,19 @@ describe('sign-out', () => {
     await press('Sign out');
 
     expect(screen.getByText(/1 simulation has changes that are not sent yet/)).toBeOnTheScreen();
+  });
+
+  test('discards unsent changes also when the token was already revoked', async () => {
+    const app = await renderAccountWithData();
+    const [{ id }] = app.api.listSimulations(email);
+    await press('Account');
+    app.api.failRoute('PATCH /simulations/{id}');
+    await dispatchAndSettle(app, updateSimulation(id, { name: 'Renamed' }));
+    app.api.revokeSessions(email);
+
+    await dispatchAndSettle(app, signOutThunk());
+
+    expect(app.store.getState().savedSimulations.queueByUserId).toEqual({});
   });
 
   test('leaves no trace of the account in the phone’s storage', async () => {
