@@ -16,7 +16,7 @@ export const pendingChangeSchema = valibot.object({
   type: valibot.picklist(['create', 'update', 'delete']),
   /** The record as the user saw it after the change. */
   simulation: savedSimulationSchema,
-  /** Empty unless the type is `update`. */
+  /** Of an `update`, or of the updates that were merged into a `create`. */
   changedFields: valibot.partial(changeableFieldsSchema),
 });
 
@@ -66,7 +66,7 @@ export function applyChanges(
     const simulation = simulationById.get(id);
     if (change.type === 'delete') simulationById.delete(id);
     if (change.type === 'create' && !simulation) simulationById.set(id, change.simulation);
-    if (change.type === 'update' && simulation)
+    if (change.type !== 'delete' && simulation)
       simulationById.set(id, applyUpdate(simulation, change));
   }
   return [...simulationById.values()];
@@ -88,4 +88,22 @@ export function enqueueChange(
     ...(change.type === 'delete' ? omitChanges(changes, change.simulation.id) : changes),
     change,
   ];
+}
+
+/**
+ * Replaces the creation and updates of one record by a single change. A correction can then reach
+ * the server although the change before it is refused.
+ */
+export function mergeChanges(
+  changes: readonly PendingChange[],
+  simulationId: string,
+): PendingChange[] {
+  const ownChanges = changes.filter(({ simulation }) => simulation.id === simulationId);
+  if (ownChanges.length === 0) return [...changes];
+  const mergedChange = ownChanges.reduce((merged, { simulation, changedFields }) => ({
+    ...merged,
+    simulation,
+    changedFields: { ...merged.changedFields, ...changedFields },
+  }));
+  return [mergedChange, ...omitChanges(changes, simulationId)];
 }

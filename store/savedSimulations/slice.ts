@@ -6,6 +6,7 @@ import { type SavedSimulation, savedSimulationSchema } from '@/domain/savedSimul
 import {
   applyChanges,
   enqueueChange,
+  mergeChanges,
   omitChanges,
   type PendingChange,
   pendingChangeSchema,
@@ -107,6 +108,12 @@ const savedSimulationsSlice = createSlice({
       updateQueue(state, userId, (queue) => changes.reduce(enqueueChange, queue));
       state.sync.isRequested = true;
     },
+    changesMerged(
+      state,
+      { payload: { userId, simulationId } }: AccountAction<{ simulationId: string }>,
+    ) {
+      updateQueue(state, userId, (queue) => mergeChanges(queue, simulationId));
+    },
     uploadDeclined(state) {
       state.isUploadDeclined = true;
     },
@@ -179,6 +186,7 @@ const savedSimulationsSlice = createSlice({
 export const {
   trialSimulationChanged,
   changesQueued,
+  changesMerged,
   uploadDeclined,
   changeConfirmed,
   deletionConfirmed,

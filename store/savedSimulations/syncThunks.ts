@@ -4,12 +4,14 @@ import { savedSimulationSchema, type SimulationChanges } from '@/domain/savedSim
 import { getOverridingFields, type PendingChange } from '@/domain/savedSimulationQueue';
 import { type ApiError, toApiError } from '@/services/api/apiError';
 import { api } from '@/services/api/generated';
+import { FRESH_REQUEST, UNTRACKED_REQUEST } from '@/services/api/requestOptions';
 import { refreshWeather, weatherApi } from '@/services/weather/weatherApi';
 
 import type { AppDispatch, AppThunk } from '../types';
 import { selectQueue } from './selectors';
 import {
   changeConfirmed,
+  changesMerged,
   deletionConfirmed,
   simulationListSchema,
   simulationsLoaded,
@@ -18,9 +20,9 @@ import {
   syncStarted,
 } from './slice';
 
-const UNTRACKED = { track: false };
 const REMOVED_CODES = ['simulation_deleted', 'simulation_not_found'];
-const REFUSED_CODES = ['validation_failed', 'simulation_limit_reached'];
+/** Client errors that concern the session or the connection, not the change that was sent. */
+const SESSION_ERROR_STATUSES = [401, 408, 429];
 
 interface SyncSession {
   userId: string;
@@ -28,32 +30,42 @@ interface SyncSession {
   isCurrent: () => boolean;
 }
 
+function isRefusal({ status }: ApiError): boolean {
+  return (
+    status !== null && status >= 400 && status < 500 && !SESSION_ERROR_STATUSES.includes(status)
+  );
+}
+
 /** Resolves to the server's record, or to null once it is deleted. */
 async function sendChange(dispatch: AppDispatch, change: PendingChange): Promise<unknown> {
   const { updatedAt, ...simulationCreate } = change.simulation;
   const { id } = simulationCreate;
   const sendUpdate = (simulationUpdate: SimulationChanges): Promise<unknown> =>
-    dispatch(api.endpoints.updateSimulation.initiate({ id, simulationUpdate }, UNTRACKED)).unwrap();
+    dispatch(
+      api.endpoints.updateSimulation.initiate({ id, simulationUpdate }, UNTRACKED_REQUEST),
+    ).unwrap();
 
   if (change.type === 'create') {
-    return dispatch(
-      api.endpoints.createSimulation.initiate({ simulationCreate }, UNTRACKED),
+    const record = await dispatch(
+      api.endpoints.createSimulation.initiate({ simulationCreate }, UNTRACKED_REQUEST),
     ).unwrap();
+    // A repeated POST changes nothing, so the updates merged into it are also sent as a PATCH.
+    if (Object.keys(change.changedFields).length === 0) return record;
   }
   if (change.type === 'delete') {
-    await dispatch(api.endpoints.deleteSimulation.initiate({ id }, UNTRACKED)).unwrap();
+    await dispatch(api.endpoints.deleteSimulation.initiate({ id }, UNTRACKED_REQUEST)).unwrap();
     return null;
   }
   return sendUpdate(change.changedFields).catch((error: unknown) => {
-    if (!REFUSED_CODES.includes(toApiError(error).code)) throw error;
+    if (toApiError(error).code !== 'validation_failed') throw error;
     return sendUpdate(getOverridingFields(change));
   });
 }
 
 /**
  * Sends the queue in order, and rejects at the first failure that would also stop the rest.
- * A change that the server refuses stays queued, with the later ones of its simulation, and
- * becomes the resolved value.
+ * A change that the server refuses is sent again merged with the later ones of its simulation.
+ * Without any, it stays queued and its error becomes the resolved value.
  */
 function sendQueue({ userId, isCurrent }: SyncSession): AppThunk<Promise<ApiError | null>> {
   return async (dispatch, getState) => {
@@ -63,6 +75,8 @@ function sendQueue({ userId, isCurrent }: SyncSession): AppThunk<Promise<ApiErro
       isCurrent()
         ? selectQueue(getState()).find(({ simulation }) => !refusedIds.has(simulation.id))
         : undefined;
+    const countChanges = (simulationId: string): number =>
+      selectQueue(getState()).filter(({ simulation }) => simulation.id === simulationId).length;
 
     for (let change = findNextChange(); change; change = findNextChange()) {
       const { changeId } = change;
@@ -84,11 +98,13 @@ function sendQueue({ userId, isCurrent }: SyncSession): AppThunk<Promise<ApiErro
         if (!isCurrent()) break;
         if (REMOVED_CODES.includes(apiError.code)) {
           dispatch(deletionConfirmed({ userId, simulationId }));
-        } else if (REFUSED_CODES.includes(apiError.code)) {
+        } else if (!isRefusal(apiError)) {
+          throw error;
+        } else if (countChanges(simulationId) > 1) {
+          dispatch(changesMerged({ userId, simulationId }));
+        } else {
           refusedIds.add(simulationId);
           refusal = apiError;
-        } else {
-          throw error;
         }
       }
     }
@@ -99,9 +115,8 @@ function sendQueue({ userId, isCurrent }: SyncSession): AppThunk<Promise<ApiErro
 function loadList({ userId, isCurrent }: SyncSession): AppThunk<Promise<void>> {
   return async (dispatch) => {
     if (!isCurrent()) return;
-    const options = { forceRefetch: true, subscribe: false };
     const response = await dispatch(
-      api.endpoints.listSimulations.initiate(undefined, options),
+      api.endpoints.listSimulations.initiate(undefined, FRESH_REQUEST),
     ).unwrap();
     // A body that is not a list, such as a captive portal's, must not read as an empty account.
     const records = valibot.parse(valibot.array(valibot.unknown()), response);
