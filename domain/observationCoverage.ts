@@ -21,6 +21,11 @@ export function getPastRange(range: DateRange, today: IsoDate): DateRange | null
   return { startDate: range.startDate, endDate: getEarlierDate(range.endDate, addDays(today, -1)) };
 }
 
+/** The last day whose observation a run may read: before referenceToday, and before today. */
+export function getLastPastDate(referenceToday: IsoDate, today: IsoDate): IsoDate {
+  return addDays(getEarlierDate(referenceToday, today), -1);
+}
+
 export function listYears(range: DateRange | null): number[] {
   if (!range) return [];
   const firstYear = getYear(range.startDate);

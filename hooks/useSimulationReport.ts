@@ -8,7 +8,7 @@ import { type SimulationSettings, toSimulationInput } from '@/domain/simulationS
 import { getLoadedData, type LoadState } from '@/services/loadState';
 
 import { useMeanHistory } from './useMeanHistory';
-import { type SimulationRunState, useSimulationRun, useSimulationRuns } from './useSimulationRun';
+import { type SimulationRunState, useSimulationRun } from './useSimulationRun';
 import { useToday } from './useToday';
 
 /** A run with everything derived from it. The parts that need the history arrive after the run. */
@@ -27,9 +27,9 @@ export interface SimulationReportState {
   refresh: () => Promise<unknown>;
 }
 
-function applyFallback(state: SimulationRunState): LoadState<SimulationRun> {
+function applyFallback(state: SimulationRunState, isAllowed: boolean): LoadState<SimulationRun> {
   const { fallbackRun, isFetching, retry } = state;
-  return fallbackRun
+  return fallbackRun && isAllowed
     ? { status: 'ready', data: fallbackRun, stale: null, isFetching, retry }
     : state;
 }
@@ -42,15 +42,16 @@ export function useSimulationReport(
 ): SimulationReportState {
   const input = toSimulationInput(settings, useToday());
   const runState = useSimulationRun(stationId === null ? null : { stationId, input });
-  const state = isFallbackAllowed ? applyFallback(runState) : runState;
+  const state = applyFallback(runState, isFallbackAllowed);
   const run = getLoadedData(state);
 
   const { secondTargetCD } = settings;
-  const [secondState] = useSimulationRuns(
+  const secondState = useSimulationRun(
     run && secondTargetCD !== null
-      ? [{ stationId: run.stationId, input: { ...run.input, targetCD: secondTargetCD } }]
-      : [],
+      ? { stationId: run.stationId, input: { ...run.input, targetCD: secondTargetCD } }
+      : null,
   );
+  const secondRun = getLoadedData(applyFallback(secondState, isFallbackAllowed));
 
   // The history is the largest download, so it starts only once the result is on screen.
   const historyState = useMeanHistory(run?.stationId ?? null, (run?.input ?? input).referenceToday);
@@ -73,7 +74,7 @@ export function useSimulationReport(
     settings,
     state,
     fallbackRun: runState.fallbackRun,
-    secondResult: (secondState && getLoadedData(secondState)?.result) ?? null,
+    secondResult: secondRun?.result ?? null,
     normalComparison,
     historyState,
     ...historyResults,

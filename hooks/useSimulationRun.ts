@@ -79,16 +79,7 @@ function getRunState(
   return { ...state, fallbackRun: state.status === 'locked' ? null : fallbackRun };
 }
 
-/** Requests on one station share their downloads. Each `data` keeps its identity until it changes. */
-export function useSimulationRuns(requests: SimulationRequest[]): SimulationRunState[] {
-  const today = useToday();
-  const resources = useStationResources(
-    requests.flatMap((request) => listResources(request, today)),
-  );
-  return requests.map((request) => getRunState(request, today, resources));
-}
-
-/** A null request loads nothing. */
+/** A null request loads nothing. `data` keeps its identity until it changes. */
 export function useSimulationRun(request: SimulationRequest | null): SimulationRunState {
   const today = useToday();
   const resources = useStationResources(request ? listResources(request, today) : []);

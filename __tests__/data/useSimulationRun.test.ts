@@ -1,7 +1,7 @@
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
 import { DEFAULT_OPTIONS } from '@/domain/simulationSettings';
 import { useObservations } from '@/hooks/useObservations';
-import { useSimulationRun, useSimulationRuns } from '@/hooks/useSimulationRun';
+import { useSimulationRun } from '@/hooks/useSimulationRun';
 
 import { renderDataHook } from '../support/renderDataHook';
 import { createTestDevice } from '../support/testDevice';
@@ -94,8 +94,10 @@ test('a station without normals is its own error', async () => {
 
 test('runs on one station share their requests', async () => {
   const device = createTestDevice();
-  const requests = [500, 600, 700].map((targetCD) => createRequest({ targetCD }));
-  await renderDataHook(device, () => useSimulationRuns(requests));
+  await renderDataHook(device, () => [
+    useSimulationRun(createRequest({ targetCD: 500 })),
+    useSimulationRun(createRequest({ targetCD: 600 })),
+  ]);
   expect(
     device.api
       .getRequests()

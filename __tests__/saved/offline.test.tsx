@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { addDays } from '@/domain/calendar';
+
 import { createSimulation } from './fixtures';
 import { getCard, listCardNames, openDetail, renderAccount, renderTrial } from './savedApp';
 
@@ -42,11 +44,43 @@ describe('the next morning, offline', () => {
     );
   });
 
+  test('the detail screen keeps the end of a harvest window that has opened', async () => {
+    const app = await renderAccount([{ targetCD: 500, secondTargetCD: 1000 }]);
+    await app.setOffline(true);
+    await app.restart({ now: NEXT_MORNING });
+    await openDetail();
+    expect(screen.getByTestId('result-hero')).toHaveTextContent(/23 Aug.*12 Sep/);
+  });
+
   test('the card catches up on reconnection', async () => {
     const app = await restartOffline({ now: NEXT_MORNING });
     await app.setOffline(false);
     expect(getCard()).toHaveTextContent(/575 \/ 1,000 °C·days$/);
   });
+});
+
+test.each([
+  ['New Year’s Day', '2026-12-31T03:00:00Z', '2027-01-01T03:00:00Z', '30 Dec'],
+  ['2 January', '2026-12-31T03:00:00Z', '2027-01-02T03:00:00Z', '30 Dec'],
+  ['1 March of a leap year', '2028-02-29T03:00:00Z', '2028-03-01T03:00:00Z', '28 Feb'],
+])('offline on %s, the detail screen runs on the cache', async (_title, cachedAt, now, lastDay) => {
+  const app = await renderAccount([{ startDate: addDays(cachedAt.slice(0, 10), -10) }], {
+    now: cachedAt,
+  });
+  await app.setOffline(true);
+  await app.restart({ now });
+  await openDetail();
+  expect(screen.getByTestId('result-hero')).toHaveTextContent(
+    new RegExp(`observed through ${lastDay}`),
+  );
+});
+
+test('the next morning, the detail screen does not wait for requests that hang', async () => {
+  const app = await renderAccount();
+  ['GET /stations', 'GET /observations', 'GET /normals'].forEach(app.api.hangRoute);
+  await app.restart({ now: NEXT_MORNING });
+  await openDetail();
+  expect(screen.getByTestId('result-hero')).toHaveTextContent(/observed through 25 Aug/);
 });
 
 describe('without cached weather', () => {

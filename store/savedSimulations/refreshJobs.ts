@@ -1,4 +1,5 @@
-import { addDays, getEarlierDate, type IsoDate } from '@/domain/calendar';
+import type { IsoDate } from '@/domain/calendar';
+import { getLastPastDate } from '@/domain/observationCoverage';
 import type { SavedSimulation } from '@/domain/savedSimulation';
 import { getSettingsKey } from '@/domain/savedSimulationSnapshot';
 import { getDownloadRange } from '@/domain/simulationRun';
@@ -24,7 +25,7 @@ export interface RefreshJob {
 export function createRefreshJob(simulation: SavedSimulation, today: IsoDate): RefreshJob {
   const { stationId } = simulation;
   const input = toSimulationInput(simulation, today);
-  const lastHistoryDate = addDays(getEarlierDate(input.referenceToday, today), -1);
+  const lastHistoryDate = getLastPastDate(input.referenceToday, today);
   return {
     simulation,
     settingsKey: getSettingsKey(simulation),
