@@ -19,21 +19,21 @@ export interface DateParts {
   day: number;
 }
 
-const DAY_MS = 86_400_000;
-const JAPAN_OFFSET_MS = 9 * 3_600_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
+const JAPAN_OFFSET_MS = 9 * HOUR_MS;
 const ISO_DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
-const EPOCH_WEEKDAY = 4;
 const LEAP_DAY_INDEX = 59;
 
 function padTwoDigits(value: number): string {
   return value < 10 ? `0${value}` : String(value);
 }
 
-export function isLeapYear(year: number): boolean {
+function isLeapYear(year: number): boolean {
   return year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
 }
 
-export function getMonthLength(year: number, month: number): number {
+function getMonthLength(year: number, month: number): number {
   if (month === 2) return isLeapYear(year) ? 29 : 28;
   return month === 4 || month === 6 || month === 9 || month === 11 ? 30 : 31;
 }
@@ -106,11 +106,6 @@ export function getDayDifference(from: IsoDate, to: IsoDate): number {
 
 export function getDayCount({ startDate, endDate }: DateRange): number {
   return getDayDifference(startDate, endDate) + 1;
-}
-
-/** 0 is Sunday. */
-export function getWeekday(date: IsoDate): number {
-  return (((toDayNumber(date) + EPOCH_WEEKDAY) % 7) + 7) % 7;
 }
 
 export function getJapanDate(epochMs: number): IsoDate {

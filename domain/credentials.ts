@@ -1,4 +1,4 @@
-import { toHalfWidthAscii } from './text';
+import { countCodePoints, toHalfWidthAscii } from './text';
 
 /** The server enforces the same limits, which it also counts in code points. */
 export const MIN_PASSWORD_LENGTH = 8;
@@ -27,7 +27,7 @@ export function validateEmail(text: string): EmailError | null {
 }
 
 export function validatePassword(password: string): PasswordError | null {
-  const codePointCount = Array.from(password).length;
+  const codePointCount = countCodePoints(password);
   if (codePointCount === 0) return 'passwordRequired';
   if (codePointCount < MIN_PASSWORD_LENGTH) return 'passwordTooShort';
   return codePointCount > MAX_PASSWORD_LENGTH ? 'passwordTooLong' : null;

@@ -9,6 +9,7 @@ import {
 import { getDayDifference, getJapanDate, type IsoDate, isValidDate } from './calendar';
 import { MAX_SIMULATION_DAYS, type SimulationInput, type SimulationResult } from './simulation';
 import type { SimulationSettings } from './simulationSettings';
+import { countCodePoints } from './text';
 
 export const MAX_NAME_LENGTH = 40;
 
@@ -33,9 +34,8 @@ export function normalizeName(text: string): string {
   return text.replace(/[\u0000-\u001f\u007f-\u009f]/g, ' ').trim();
 }
 
-/** Counts code points, as the server does. */
 export function getNameLength(text: string): number {
-  return Array.from(normalizeName(text)).length;
+  return countCodePoints(normalizeName(text));
 }
 
 export function validateName(text: string): NameError | null {

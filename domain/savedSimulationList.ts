@@ -2,7 +2,7 @@ import { addDays, getDayDifference, type IsoDate } from './calendar';
 import type { ReadOnlyReason, SavedSimulation } from './savedSimulation';
 import type { ResultSnapshot } from './savedSimulationSnapshot';
 import { getSolvedDate } from './simulationSummary';
-import { convertKatakanaToHiragana, toHalfWidthAscii } from './text';
+import { normalizeSearchText } from './text';
 
 /** A harvest is still under way for some days after its date, so it stays in view. */
 const FINISHED_AFTER_DAYS = 7;
@@ -98,14 +98,10 @@ export function getDateStatus(entry: DatedEntry, today: IsoDate): DateStatus {
     : { type: 'daysAgo', dayCount: -dayCount };
 }
 
-function toSearchText(text: string): string {
-  return convertKatakanaToHiragana(toHalfWidthAscii(text)).toLowerCase();
-}
-
 /** Every word of `query` must occur in one of `texts`, in either kana, width and case. */
 export function matchesQuery(texts: readonly string[], query: string): boolean {
-  const searchText = toSearchText(texts.join(' '));
-  return toSearchText(query)
+  const searchText = normalizeSearchText(texts.join(' '));
+  return normalizeSearchText(query)
     .split(/\s+/)
     .every((word) => searchText.includes(word));
 }

@@ -1,12 +1,17 @@
-import { addDays, getEarlierDate, getJapanDate, getJapanMidnight, type IsoDate } from './calendar';
+import {
+  addDays,
+  getEarlierDate,
+  getJapanDate,
+  getJapanMidnight,
+  HOUR_MS,
+  type IsoDate,
+} from './calendar';
 import { getHeadlineDate, type SavedEntry } from './savedSimulationList';
 
 export const REMINDER_DAY_CHOICES = [0, 1, 3, 7, 14] as const;
 export const DEFAULT_REMINDER_DAYS = 3;
 /** In Japan time. */
 export const REMINDER_HOUR = 7;
-
-const HOUR_MS = 3_600_000;
 
 function getReminderInstant(date: IsoDate): number {
   return getJapanMidnight(date) + REMINDER_HOUR * HOUR_MS;

@@ -172,8 +172,8 @@ export function buildResult(
   const { isReached, firstIndex, endIndex, totalMilli } = findCountedSpan(input, contributions);
   const { meansMilli, observedMeans, pastDayCount, range } = days;
   let runningTotalMilli = 0;
-  const dailyValues = days.dates.slice(firstIndex, endIndex).map((date, position): DailyValue => {
-    const index = firstIndex + position;
+  const dailyValues = days.dates.slice(firstIndex, endIndex).map((date, dayOffset): DailyValue => {
+    const index = firstIndex + dayOffset;
     const contribution = contributions[index] ?? 0;
     const pastSource = observedMeans[index] === null ? 'filled' : 'observed';
     runningTotalMilli += contribution;

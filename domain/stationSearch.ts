@@ -1,6 +1,6 @@
 import { toHiragana, toRomaji } from 'wanakana';
 
-import { convertKatakanaToHiragana, toHalfWidthAscii } from './text';
+import { normalizeSearchText } from './text';
 
 interface SearchableRegion {
   id: string;
@@ -26,8 +26,7 @@ const VOWELS_WITHOUT_MACRON: Record<string, string> = { ā: 'a', ī: 'i', ū: 'u
 /** Removes the differences of script, width, case and punctuation that a search ignores. */
 function toSearchKey(text: string): string {
   return (
-    convertKatakanaToHiragana(toHalfWidthAscii(text))
-      .toLowerCase()
+    normalizeSearchText(text)
       .replace(/[āīūēō]/g, (vowel) => VOWELS_WITHOUT_MACRON[vowel] ?? vowel)
       // Place names such as 鰺ヶ沢 are written with either size of ケ.
       .replace(/ゖ/g, 'け')

@@ -36,3 +36,13 @@ export function convertKatakanaToHiragana(text: string): string {
     .replace(HALF_WIDTH_KANA_PATTERN, convertHalfWidthKana)
     .replace(KATAKANA_PATTERN, (character) => shiftCharacter(character, -KATAKANA_OFFSET));
 }
+
+/** Removes the differences of kana, width and case that every search ignores. */
+export function normalizeSearchText(text: string): string {
+  return convertKatakanaToHiragana(toHalfWidthAscii(text)).toLowerCase();
+}
+
+/** The length of `text` as the server counts it, which differs from `length` for emoji. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { toApiError } from '@/services/api/apiError';
+import { FRESH_REQUEST } from '@/services/api/requestOptions';
 import {
   getResourceKey,
   type PayloadByKind,
@@ -40,9 +41,8 @@ export function useResources(requestedResources: WeatherResource[]): Resources {
   }, [dispatch, resources]);
 
   const retry = useCallback(async () => {
-    const options = { subscribe: false, forceRefetch: true };
     await Promise.all(
-      resources.map((resource) => dispatch(revalidateEntry.initiate(resource, options))),
+      resources.map((resource) => dispatch(revalidateEntry.initiate(resource, FRESH_REQUEST))),
     );
   }, [dispatch, resources]);
 

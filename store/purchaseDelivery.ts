@@ -1,5 +1,6 @@
 import { type ApiError, toApiError } from '@/services/api/apiError';
 import { api } from '@/services/api/generated';
+import { UNTRACKED_REQUEST } from '@/services/api/requestOptions';
 import type { StorePurchase } from '@/services/billing/billing';
 
 import { operationFinished, purchaseSettled } from './purchaseSlice';
@@ -19,7 +20,7 @@ export function deliverPurchase(purchase: StorePurchase): AppThunk<Promise<ApiEr
     const isSameSession = (): boolean => getState().session.token === token;
     const purchaseReceipt = { store: billing.store, receipt: purchase.receipt };
     const result = await dispatch(
-      api.endpoints.verifyPurchase.initiate({ purchaseReceipt }, { track: false }),
+      api.endpoints.verifyPurchase.initiate({ purchaseReceipt }, UNTRACKED_REQUEST),
     );
     const error = result.error ? toApiError(result.error) : null;
     if (isSameSession() && (!error || isFinalRefusal(error)))

@@ -1,6 +1,7 @@
 import { listPurchasablePlans, type PlanId } from '@/domain/plans';
 import { type ApiError, toApiError } from '@/services/api/apiError';
 import { api } from '@/services/api/generated';
+import { UNTRACKED_REQUEST } from '@/services/api/requestOptions';
 
 import { deliverPurchase, isFinalRefusal, recoverPurchases } from './purchaseDelivery';
 import {
@@ -27,7 +28,7 @@ function savePrefecture(prefectureCode: number): AppThunk<Promise<void>> {
     await dispatch(
       api.endpoints.setPrefectureChoice.initiate(
         { prefectureChoiceUpdate: { prefectureCode } },
-        { track: false },
+        UNTRACKED_REQUEST,
       ),
     ).unwrap();
     await dispatch(refreshEntitlement());

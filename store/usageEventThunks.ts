@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { toApiError } from '@/services/api/apiError';
 import { api, type UsageEvent, type UsageEventProps } from '@/services/api/generated';
+import { UNTRACKED_REQUEST } from '@/services/api/requestOptions';
 
 import type { AppThunk } from './types';
 import { eventQueued, eventsDequeued } from './usageEventsSlice';
@@ -21,7 +22,7 @@ export function uploadUsageEvents(): AppThunk<Promise<void>> {
     while (getState().usageEvents.queue.length > 0) {
       const events = getState().usageEvents.queue.slice(0, MAX_BATCH_SIZE);
       const { error } = await dispatch(
-        api.endpoints.createEvents.initiate({ usageEventBatch: { events } }, { track: false }),
+        api.endpoints.createEvents.initiate({ usageEventBatch: { events } }, UNTRACKED_REQUEST),
       );
       // An invalid batch would fail at every retry and block the events behind it.
       if (error && toApiError(error).code !== 'validation_failed') return;

@@ -1,5 +1,7 @@
 import * as valibot from 'valibot';
 
+import { MIN_PASSWORD_LENGTH } from '@/domain/credentials';
+
 import type { AccountStore } from './accountStore';
 import { HttpError, parseInput, type Routes } from './http';
 
@@ -14,7 +16,7 @@ const languageSchema = valibot.picklist(['ja', 'en']);
 const signInSchema = valibot.object({ email: emailSchema, password: valibot.string() });
 const signUpSchema = valibot.object({
   email: emailSchema,
-  password: valibot.pipe(valibot.string(), valibot.minLength(8)),
+  password: valibot.pipe(valibot.string(), valibot.minLength(MIN_PASSWORD_LENGTH)),
   language: valibot.optional(languageSchema, 'ja'),
 });
 const accountUpdateSchema = valibot.object({

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/domain/calendar';
 import type { Clock } from '@/services/adapters';
 import type {
   AuthSession,
@@ -16,8 +17,6 @@ export const TEST_EMAILS = {
   all: 'all@example.com',
   expired: 'expired@example.com',
 } as const;
-
-const DAY_MS = 86_400_000;
 
 export interface FakeAccount {
   profile: UserProfile;

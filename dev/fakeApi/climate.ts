@@ -8,7 +8,7 @@ export type DayValues = Record<WeatherElement, number | null>;
 
 const YEAR_LENGTH_DAYS = 365.2425;
 const WARMEST_DAY_INDEX = 217;
-const WEATHER_SPELL_DAYS = 6;
+const ANOMALY_PERIOD_DAYS = 6;
 
 /** A repeatable value from 0 up to 1. */
 function getNoise(seed: number, index: number): number {
@@ -53,7 +53,7 @@ export function generateNormal(station: FakeStation, dayIndex: number): DayValue
 export function generateObservation(station: FakeStation, dayNumber: number): DayValues {
   const seed = hashText(station.id);
   const anomaly =
-    2.5 * getSmoothNoise(seed, dayNumber, WEATHER_SPELL_DAYS) +
+    2.5 * getSmoothNoise(seed, dayNumber, ANOMALY_PERIOD_DAYS) +
     1.5 * getSmoothNoise(seed + 1, dayNumber, 45);
   const cloudCover = getNoise(seed + 2, dayNumber);
   return createDayValues(

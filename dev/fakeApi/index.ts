@@ -39,8 +39,6 @@ function createNetworkError(): TypeError {
   return new TypeError('Network request failed');
 }
 
-export type FakeApi = ReturnType<typeof createFakeApi>;
-
 /** The server's JSON routes in memory. A `route` argument looks like `PATCH /simulations/{id}`. */
 export function createFakeApi({ clock }: { clock: Clock }) {
   const accounts = new AccountStore(clock);

@@ -1,7 +1,8 @@
 import * as valibot from 'valibot';
 
 import { canUseStation } from '@/domain/access';
-import { getDayDifference, isValidDate } from '@/domain/calendar';
+import { getDayDifference } from '@/domain/calendar';
+import { isoDateSchema } from '@/domain/savedSimulation';
 import type { ObservationSeries } from '@/services/api/generated';
 
 import type { AccountStore } from './accountStore';
@@ -11,9 +12,8 @@ import type { WeatherStore } from './weatherStore';
 
 const MAX_RANGE_DAYS = 7500;
 
-const dateSchema = valibot.pipe(valibot.string(), valibot.check(isValidDate));
 const rangeSchema = valibot.pipe(
-  valibot.object({ from: dateSchema, to: dateSchema }),
+  valibot.object({ from: isoDateSchema, to: isoDateSchema }),
   valibot.forward(
     valibot.check(({ from, to }) => from <= to && getDayDifference(from, to) < MAX_RANGE_DAYS),
     ['to'],

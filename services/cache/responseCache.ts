@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as valibot from 'valibot';
 
 /** Android's AsyncStorage holds 6 MB in all and cannot read back a row of more than 2 MB. */
-export const CACHE_CAPACITY_BYTES = 4_000_000;
+const CACHE_CAPACITY_BYTES = 4_000_000;
 const MAX_ENTRY_BYTES = 1_500_000;
 
 const KEY_PREFIX = 'cache:';

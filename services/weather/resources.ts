@@ -9,6 +9,7 @@ import {
   getYearRange,
   type IsoDate,
 } from '@/domain/calendar';
+import { HISTORY_YEAR_COUNT } from '@/domain/ensemble';
 import { listYears } from '@/domain/observationCoverage';
 import {
   type MeanSeries,
@@ -19,8 +20,8 @@ import {
 
 import type { StationCatalog } from '../api/generated';
 
-/** Whole calendar years before the last one, enough for the ensemble's 15 years from any date. */
-const HISTORY_YEAR_COUNT = 16;
+/** Whole calendar years before the last one, enough for the ensemble's years from any date. */
+const MEANS_YEAR_COUNT = HISTORY_YEAR_COUNT + 1;
 
 /** One request and one cache entry. */
 export type WeatherResource =
@@ -68,7 +69,7 @@ export function getResourceRequest(resource: WeatherResource, today: IsoDate): F
   if (resource.kind === 'stations') return { url: '/stations' };
   const { kind, stationId } = resource;
   if (resource.kind === 'normals') return { url: '/normals', params: { stationId } };
-  const firstYear = kind === 'means' ? resource.year - HISTORY_YEAR_COUNT : resource.year;
+  const firstYear = kind === 'means' ? resource.year - MEANS_YEAR_COUNT : resource.year;
   return {
     url: kind === 'means' ? '/observations/means' : '/observations',
     params: {
