@@ -44,11 +44,13 @@ describe('the latest day', () => {
     expect(screen.getByTestId('latest-day')).toHaveTextContent(/Latest at Yokohama.*Fri 21 Aug/);
   });
 
-  test('says so when the station has no recent observation', async () => {
-    await renderAccount([], {
-      arrange: ({ api }) => api.setStoredRange(yokohama, { endDate: '2026-06-01' }),
+  test('loads on Retry after a server error', async () => {
+    const app = await renderAccount([], {
+      arrange: ({ api }) => api.failRoute('GET /observations'),
     });
-    expect(screen.getByText(/No recent observations/)).toBeOnTheScreen();
+    app.api.restoreRoute('GET /observations');
+    await press('Retry');
+    expect(screen.getByTestId('latest-day')).toBeOnTheScreen();
   });
 
   test('is shown without the comparison at a station without normals', async () => {
@@ -166,6 +168,13 @@ describe('the list', () => {
     expect(listCardNames()).toEqual(expectedNames);
   });
 
+  test('says so when nothing matches the search', async () => {
+    await renderTrial(createPlots(8));
+    fireEvent.changeText(screen.getByLabelText('Filter by name or station'), 'orchard');
+    await settle();
+    expect(screen.getByText('No matching simulations')).toBeOnTheScreen();
+  });
+
   test('mounts only the first cards of 500', async () => {
     await renderAccount(createPlots(500));
     expect(listCardNames().length).toBeGreaterThan(0);
@@ -273,4 +282,10 @@ test('a full storage is reported', async () => {
   const app = await renderTrial();
   await dispatchAndSettle(app, deviceChanged({ isStorageFull: true }));
   expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
+});
+
+test('an unreadable storage is reported', async () => {
+  const app = await renderTrial();
+  await dispatchAndSettle(app, deviceChanged({ isStorageUnreadable: true }));
+  expect(screen.getByText(/couldn’t be read/)).toBeOnTheScreen();
 });

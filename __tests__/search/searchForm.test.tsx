@@ -17,7 +17,7 @@ describe('search form', () => {
       'a day before the first stored year',
       '2019-12-31',
       '2020-01-10',
-      'This station’s records start on 1 Jan 2020',
+      'This station has no records before 1 Jan 2020',
     ],
   ])(
     'refuses %s with an inline error and a disabled Fetch',

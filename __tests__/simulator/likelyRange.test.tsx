@@ -34,7 +34,7 @@ test('a headline inside the range needs no explanation', async () => {
   await openSetup({ arrange: arrangeSteadyWeather({ observed: 20, normal: 20 }) });
   await runFrom('2026-09-01', '500');
   expect(getNote()).toHaveTextContent(
-    'Replaying the last 15 years at today’s temperature level gives about 25 Sep.',
+    'The last 15 years, adjusted for recent temperatures, point to about 25 Sep.',
   );
 });
 
@@ -69,7 +69,7 @@ test('a target that recent years miss says so', async () => {
 test('a run that lies in the past has no range', async () => {
   await openSetup({ arrange });
   await runFrom('2026-04-01', '500');
-  expect(screen.getByTestId('last-year-comparison')).toHaveTextContent(/Level/);
+  expect(screen.getByTestId('last-year-comparison')).toHaveTextContent(/Same/);
   expect(screen.queryByTestId('likely-range')).toBeNull();
 });
 
@@ -78,7 +78,7 @@ test('a station with a short record says how many years are needed', async () =>
     arrange: ({ api }) => api.setStoredRange(STATION_IDS.yokohama, { startDate: '2023-01-01' }),
   });
   await press('Run');
-  expect(getRange()).toHaveTextContent(/Needs 8 years of records/);
+  expect(getRange()).toHaveTextContent(/Needs 8 recent years of records/);
 });
 
 test('the result does not wait for the history', async () => {

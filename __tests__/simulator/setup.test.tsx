@@ -9,7 +9,9 @@ const getRunButton = () => screen.getByRole('button', { name: 'Run' });
 test('the defaults run at once', async () => {
   await openSetup();
   await press('Run');
-  expect(screen.getByText('Reaches 1,000 °C·days (normals from today)')).toBeOnTheScreen();
+  expect(screen.getByTestId('result-label')).toHaveTextContent(
+    'Reaches 1,000 °C·days(normals from today)',
+  );
 });
 
 test('a base below zero shows the minimum and disables Run', async () => {

@@ -5,13 +5,12 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SPACING } from '@/constants/theme';
 import { useContentPadding } from '@/hooks/useContentPadding';
-import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
+import { useAppDispatch } from '@/hooks/useRedux';
 import { useTranslation } from '@/hooks/useTranslation';
 import { refreshHome } from '@/store/savedSimulations/syncThunks';
 
@@ -20,6 +19,7 @@ import { FeatureTiles } from './FeatureTiles';
 import { LatestDayCard } from './LatestDayCard';
 import { SavedListPlaceholder } from './SavedListPlaceholder';
 import { SavedSimulationCard } from './SavedSimulationCard';
+import { StorageNotice } from './StorageNotice';
 import { SyncNotice } from './SyncNotice';
 import { UploadOffer } from './UploadOffer';
 import { type SavedListItem, useSavedListItems } from './useSavedListItems';
@@ -68,11 +68,10 @@ export function HomeList() {
   const { translate } = useTranslation();
   const dispatch = useAppDispatch();
   const { items, entryCount, query, setQuery } = useSavedListItems();
-  const isStorageFull = useAppSelector((state) => state.device.isStorageFull);
 
   const header = (
     <View style={styles.header}>
-      {isStorageFull && <Notice tone="error" message={translate('home.sync.storageFull')} />}
+      <StorageNotice />
       <UploadOffer />
       <LatestDayCard />
       <FeatureTiles />

@@ -1,99 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { AppText } from '@/components/ui/AppText';
-import { Badge, type BadgeTone } from '@/components/ui/Badge';
-import { Card } from '@/components/ui/Card';
-import { EqualColumns } from '@/components/ui/EqualColumns';
 import { LoadStateView } from '@/components/ui/LoadStateView';
 import { Notice } from '@/components/ui/Notice';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { Statistic } from '@/components/ui/Statistic';
-import { SPACING } from '@/constants/theme';
-import { addDays } from '@/domain/calendar';
-import type { LatestDay } from '@/domain/latestDay';
-import { roundDecimal } from '@/domain/numbers';
-import { getNormalValue } from '@/domain/weather';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLatestDay } from '@/hooks/useLatestDay';
-import { useNormals } from '@/hooks/useNormals';
 import { useCurrentStation } from '@/hooks/useStation';
-import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Station } from '@/services/api/generated';
-import { getLoadedData } from '@/services/loadState';
+import { getErrorKey } from '@/locales/errorKey';
 
-const MIN_COLUMN_WIDTH = 76;
-
-function getDifferenceTone(difference: number): BadgeTone {
-  if (difference === 0) return 'neutral';
-  return difference > 0 ? 'warm' : 'cool';
-}
-
-function LatestDaySkeleton() {
-  return (
-    <Card style={styles.card}>
-      <Skeleton height={26} width="55%" />
-      <EqualColumns minColumnWidth={MIN_COLUMN_WIDTH}>
-        <Skeleton height={43} />
-        <Skeleton height={43} />
-        <Skeleton height={43} />
-      </EqualColumns>
-    </Card>
-  );
-}
-
-function LatestDayValues({ station, day }: { station: Station; day: LatestDay }) {
-  const { translate } = useTranslation();
-  const { formatDateWithWeekday, formatName, formatNumber, formatSignedNumber } = useFormatters();
-  const isYesterday = day.date === addDays(useToday(), -1);
-  const normals = getLoadedData(useNormals(station.id));
-  const normalMean = normals && getNormalValue(normals, 'meanC', day.date);
-  const difference = normalMean === null ? null : roundDecimal(day.meanC - normalMean);
-
-  return (
-    <Card style={styles.card} testID="latest-day">
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText variant="bodyStrong" style={styles.title}>
-            {translate(isYesterday ? 'home.latestDay.yesterday' : 'home.latestDay.latest', {
-              station: formatName(station),
-            })}
-          </AppText>
-          <AppText variant="secondary" color="muted">
-            {formatDateWithWeekday(day.date)}
-          </AppText>
-        </View>
-        {difference !== null && (
-          <Badge
-            tone={getDifferenceTone(difference)}
-            label={translate('home.latestDay.againstNormal', {
-              difference: formatSignedNumber(difference),
-            })}
-          />
-        )}
-      </View>
-      <EqualColumns minColumnWidth={MIN_COLUMN_WIDTH}>
-        <Statistic
-          label={translate('home.latestDay.mean')}
-          value={formatNumber(day.meanC)}
-          unit={translate('common.units.celsius')}
-        />
-        <Statistic
-          label={translate('home.latestDay.precipitation')}
-          value={formatNumber(day.precipMm)}
-          unit={translate('common.units.millimeters')}
-        />
-        <Statistic
-          label={translate('home.latestDay.sunshine')}
-          value={formatNumber(day.sunshineH)}
-          unit={translate(
-            station.hasSunshine ? 'common.units.hours' : 'home.latestDay.notObserved',
-          )}
-        />
-      </EqualColumns>
-    </Card>
-  );
-}
+import { LatestDaySkeleton, LatestDayValues } from './LatestDayValues';
 
 /** The current station's latest observed day, against its normal. */
 export function LatestDayCard() {
@@ -102,12 +17,35 @@ export function LatestDayCard() {
   const station = useCurrentStation();
   const state = useLatestDay(station?.id ?? null);
 
+  const retryAction = {
+    label: translate('common.retry'),
+    isBusy: state.isFetching,
+    onPress: () => void state.retry(),
+  };
+
+  // LoadStateView's full-size cards would push the saved simulations off the screen.
+  if (state.status === 'offline') {
+    return (
+      <Notice
+        icon={WifiOff}
+        title={translate('errors.offlineTitle')}
+        message={translate('home.latestDay.offline')}
+        action={retryAction}
+      />
+    );
+  }
+  if (state.status === 'error') {
+    return (
+      <Notice
+        tone="warning"
+        title={translate('errors.loadFailedTitle')}
+        message={translate(getErrorKey(state.error.code))}
+        action={retryAction}
+      />
+    );
+  }
   return (
-    <LoadStateView
-      state={state}
-      skeleton={<LatestDaySkeleton />}
-      offlineMessage={translate('home.latestDay.offline')}
-    >
+    <LoadStateView state={state} skeleton={<LatestDaySkeleton />}>
       {({ day }) =>
         station &&
         (day ? (
@@ -121,10 +59,3 @@ export function LatestDayCard() {
     </LoadStateView>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.gap },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small, minHeight: 26 },
-  titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  title: { flexShrink: 1 },
-});

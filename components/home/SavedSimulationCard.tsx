@@ -1,18 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
-import Bug from 'lucide-react-native/icons/bug';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Cherry from 'lucide-react-native/icons/cherry';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sprout from 'lucide-react-native/icons/sprout';
-import Wheat from 'lucide-react-native/icons/wheat';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useEntryTexts } from '@/components/saved/useEntryTexts';
+import { PRESET_CATEGORY_ICONS } from '@/components/simulator/presetIcons';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -25,17 +23,18 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUser } from '@/hooks/useUser';
 
-const CATEGORY_ICONS = { rice: Wheat, vegetable: Cherry, pest: Bug };
 const PATTERN_ICONS = { 1: Sigma, 2: Sprout, 3: CalendarClock };
 const TAG_ICONS = { readOnly: Lock, reminder: Bell, deviceOnly: Smartphone, unsent: CloudUpload };
 /** Below this window width, in points at the default font scale, the icon gives way to the name. */
 const MIN_WIDTH_FOR_ICON = 340;
+/** Below this one, the result moves under the name. */
+const MIN_WIDTH_FOR_SINGLE_ROW = 280;
 
 type Tag = keyof typeof TAG_ICONS;
 
 function getEntryIcon({ simulation }: SavedEntry): LucideIcon {
   const preset = findPreset(simulation.presetId);
-  return preset ? CATEGORY_ICONS[preset.category] : PATTERN_ICONS[simulation.pattern];
+  return preset ? PRESET_CATEGORY_ICONS[preset.category] : PATTERN_ICONS[simulation.pattern];
 }
 
 function listTags(entry: SavedEntry, isSignedIn: boolean): Tag[] {
@@ -55,14 +54,15 @@ export const SavedSimulationCard = memo(function SavedSimulationCard({
   const { translate } = useTranslation();
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_WIDTH_FOR_SINGLE_ROW;
   const { id, name } = entry.simulation;
-  const { subtitle, headline, status, isStatusPositive, progress, outlook, dataNote } =
+  const { subtitle, headline, status, isStatusPositive, progress, outlookNotes, dataNote } =
     useEntryTexts(entry);
   const tags = listTags(entry, useUser() !== null).map((tag) => ({
     tag,
     label: translate(`saved.card.${tag}`),
   }));
-  const notes = [outlook, dataNote].filter((note) => note !== '');
+  const notes = [...outlookNotes, dataNote].filter((note) => note !== '');
   const spokenTexts = [
     name,
     subtitle,
@@ -80,17 +80,17 @@ export const SavedSimulationCard = memo(function SavedSimulationCard({
       style={styles.card}
       testID="saved-simulation"
     >
-      <View style={styles.header}>
+      <View style={!isStacked && styles.header}>
         {width / fontScale >= MIN_WIDTH_FOR_ICON && <IconCircle icon={getEntryIcon(entry)} />}
-        <View style={styles.titles}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+        <View style={!isStacked && styles.titles}>
+          <AppText variant="bodyStrong" numberOfLines={isStacked ? undefined : 2}>
             {name}
           </AppText>
           <AppText variant="secondary" color="muted">
             {subtitle}
           </AppText>
         </View>
-        <View style={styles.result}>
+        <View style={isStacked ? styles.stackedResult : styles.result}>
           <AppText variant="statistic" align="right">
             {headline}
           </AppText>
@@ -146,6 +146,13 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   titles: { flex: 1 },
   result: { maxWidth: '45%' },
+  stackedResult: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.gap,
+    marginTop: SPACING.tight,
+  },
   progress: {
     flexDirection: 'row',
     flexWrap: 'wrap',

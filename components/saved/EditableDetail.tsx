@@ -38,6 +38,12 @@ export function EditableDetail({ entry, onDelete }: { entry: SavedEntry; onDelet
   const header = (
     <>
       <SimulationName name={simulation.name} />
+      {isRunUnavailable && <LastResult entry={entry} />}
+    </>
+  );
+  const belowAnswer = (
+    <>
+      <MovementNotice entry={entry} previousResult={previousResult} />
       <ActionRow simulation={simulation} onOpenSheet={setOpenSheet} />
       {isUploadable && (
         <Notice
@@ -49,8 +55,6 @@ export function EditableDetail({ entry, onDelete }: { entry: SavedEntry; onDelet
           }}
         />
       )}
-      <MovementNotice entry={entry} previousResult={previousResult} />
-      {isRunUnavailable && <LastResult entry={entry} />}
     </>
   );
 
@@ -71,7 +75,7 @@ export function EditableDetail({ entry, onDelete }: { entry: SavedEntry; onDelet
         </EqualColumns>
       }
     >
-      <SimulationReport report={report} header={header} />
+      <SimulationReport report={report} header={header} belowAnswer={belowAnswer} />
       <DetailSheets
         entry={entry}
         openSheet={openSheet}

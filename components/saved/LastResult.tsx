@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { AnswerRow } from '@/components/simulator/report/AnswerRow';
 import { TotalsCard } from '@/components/simulator/report/TotalsCard';
+import { useAnswerLabel } from '@/components/simulator/report/useAnswerLabel';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SPACING } from '@/constants/theme';
@@ -16,22 +17,22 @@ import { useEntryTexts } from './useEntryTexts';
 export function LastResult({ entry }: { entry: SavedEntry }) {
   const { translate } = useTranslation();
   const { formatMonthDay } = useFormatters();
-  const { headline, status, progress, outlook, dataNote } = useEntryTexts(entry);
+  const { status, progress, outlookNotes, dataNote } = useEntryTexts(entry);
   const { simulation, snapshot } = entry;
-  const notes = [progress?.label, outlook, snapshot.lastObservedDate && dataNote].filter(Boolean);
+  const { referenceToday } = snapshot;
+  const label = useAnswerLabel({ ...simulation, referenceToday }, snapshot);
+  const notes = [
+    progress?.label,
+    ...outlookNotes,
+    snapshot.lastObservedDate && dataNote,
+    translate('saved.lastResult.asOf', { date: formatMonthDay(referenceToday) }),
+  ].filter(Boolean);
 
   return (
     <>
       <Card style={styles.card} testID="last-result">
-        <AppText variant="secondaryStrong" color="muted">
-          {translate('saved.lastResult.heading', { date: formatMonthDay(snapshot.referenceToday) })}
-        </AppText>
-        <View style={styles.answer}>
-          <AppText variant="hero" style={styles.figure}>
-            {headline}
-          </AppText>
-          <Badge label={status} />
-        </View>
+        <AppText variant="secondaryStrong">{label}</AppText>
+        <AnswerRow pattern={simulation.pattern} result={snapshot} badgeLabel={status} />
         {progress && (
           <ProgressBar
             fraction={progress.fraction}
@@ -52,13 +53,5 @@ export function LastResult({ entry }: { entry: SavedEntry }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.tight },
-  answer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.small,
-  },
-  figure: { flexShrink: 1 },
   bar: { marginVertical: SPACING.tight },
 });

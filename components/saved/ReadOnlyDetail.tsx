@@ -27,12 +27,12 @@ export function ReadOnlyDetail({ entry, reason }: { entry: SavedEntry; reason: R
       }
     >
       <SimulationName name={name} />
+      <LastResult entry={entry} />
       <Notice
         icon={Lock}
         title={translate('saved.readOnly.title')}
         message={translate(`saved.readOnly.${reason}`)}
       />
-      <LastResult entry={entry} />
     </Screen>
   );
 }

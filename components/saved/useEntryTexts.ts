@@ -20,13 +20,19 @@ export interface EntryTexts {
   /** False once the date lies behind without a target reached, and when there is no date. */
   isStatusPositive: boolean;
   progress: { fraction: number; label: string } | null;
-  /** The likely range and the harvest window; empty without either. */
-  outlook: string;
+  /** The likely range and the harvest window, where the result has them. */
+  outlookNotes: string[];
   /** What the result rests on; empty when that is complete observations through yesterday. */
   dataNote: string;
 }
 
 const POSITIVE_STATUSES = ['daysLeft', 'today', 'startIn', 'startToday', 'reached'];
+
+type OptionalText = string | false | null;
+
+function listPresent(texts: OptionalText[]): string[] {
+  return texts.filter((text) => typeof text === 'string');
+}
 
 /** The texts that describe a saved simulation's stored result. */
 export function useEntryTexts(entry: SavedEntry): EntryTexts {
@@ -46,8 +52,7 @@ export function useEntryTexts(entry: SavedEntry): EntryTexts {
   const station = useStation(simulation.stationId);
   const headlineDate = getHeadlineDate(entry);
   const dateStatus = getDateStatus(entry, today);
-  const joinPresent = (details: (string | false | null)[]): string =>
-    joinDetails(details.filter((detail) => typeof detail === 'string'));
+  const joinPresent = (texts: OptionalText[]): string => joinDetails(listPresent(texts));
 
   function formatPeriod(): string | null {
     if (pattern === 2)
@@ -122,7 +127,7 @@ export function useEntryTexts(entry: SavedEntry): EntryTexts {
     status: formatStatus(),
     isStatusPositive: POSITIVE_STATUSES.includes(dateStatus.type),
     progress: getProgressTexts(),
-    outlook: joinPresent([
+    outlookNotes: listPresent([
       formatLikelyNote(),
       headlineDate &&
         snapshot.secondEndDate &&

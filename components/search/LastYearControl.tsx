@@ -32,7 +32,8 @@ export function LastYearControl({ state, hasValues }: LastYearControlProps): Rea
         />
         {state?.status === 'loading' && (
           <ActivityIndicator
-            aria-label={translate('search.lastYearLoading')}
+            accessible
+            accessibilityLabel={translate('search.lastYearLoading')}
             color={colors.muted}
           />
         )}

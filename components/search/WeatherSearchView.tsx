@@ -14,9 +14,10 @@ import { useWeatherSearch } from '@/hooks/useWeatherSearch';
 import type { Station } from '@/services/api/generated';
 
 import { SearchChartCard } from './SearchChartCard';
+import { createSearchCsv } from './searchCsv';
 import { SearchForm } from './SearchForm';
 import { SearchSkeleton } from './SearchSkeleton';
-import { createSearchCsv, createSearchTable } from './searchTable';
+import { createSearchTable } from './searchTable';
 import { StationPrompt } from './StationPrompt';
 
 export function WeatherSearchView({ station }: { station: Station }): ReactElement {

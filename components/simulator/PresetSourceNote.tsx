@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.tight,
     minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.small,
   },
   linkText: { flexShrink: 1 },
 });

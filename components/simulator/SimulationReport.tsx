@@ -21,9 +21,10 @@ import { ReportSummary } from './report/ReportSummary';
 
 interface SimulationReportProps {
   report: SimulationReportState;
-  /** Shown above and below the report in every load state. */
+  /** Shown above the report in every load state. */
   header?: ReactNode;
-  footer?: ReactNode;
+  /** Shown directly below the answer, or below the load state that takes its place. */
+  belowAnswer?: ReactNode;
   /** Offers the run on cached days while recent days cannot be loaded. */
   onAllowFallback?: () => void;
 }
@@ -32,7 +33,13 @@ interface LoadedReportProps extends SimulationReportProps, ReportPartProps {
   stale: StaleData | null;
 }
 
-function LoadedReport({ run, report, stale, header, footer }: LoadedReportProps): ReactElement {
+function LoadedReport({
+  run,
+  report,
+  stale,
+  header,
+  belowAnswer,
+}: LoadedReportProps): ReactElement {
   const [view, setView] = useState<ResultView>('graph');
   const hasSunshine = useStation(run.stationId)?.hasSunshine ?? true;
   const table = useSimulationTable(run.input, run.result, hasSunshine, report.secondResult);
@@ -45,17 +52,12 @@ function LoadedReport({ run, report, stale, header, footer }: LoadedReportProps)
         <>
           {header}
           <CachedAtLabel stale={stale} />
-          <ReportSummary run={run} report={report} />
+          <ReportSummary run={run} report={report} belowAnswer={belowAnswer} />
           <ResultViewToggle value={view} onChange={setView} />
           {view === 'graph' && <DailyWeatherCards result={run.result} hasSunshine={hasSunshine} />}
         </>
       }
-      footer={
-        <>
-          {footer}
-          <ReferencesCard presetId={report.settings.presetId} />
-        </>
-      }
+      footer={<ReferencesCard presetId={report.settings.presetId} />}
     />
   );
 }
@@ -63,7 +65,7 @@ function LoadedReport({ run, report, stale, header, footer }: LoadedReportProps)
 function PendingReport({
   report,
   header,
-  footer,
+  belowAnswer,
   onAllowFallback,
 }: SimulationReportProps): ReactElement {
   const { translate } = useTranslation();
@@ -87,9 +89,9 @@ function PendingReport({
               testID="run-on-cached-days"
             />
           )}
+          {belowAnswer}
         </>
       }
-      footer={footer}
     />
   );
 }

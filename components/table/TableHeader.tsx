@@ -22,7 +22,7 @@ const TEXT_PROPS = {
 
 export function TableHeader({ table, isPinned }: TableHeaderProps): ReactElement {
   const styles = useTableStyles();
-  const { isStacked } = useTableLayout(table);
+  const { isStacked, maxCellFontScale } = useTableLayout(table);
   return (
     // Every row names its own columns to a screen reader.
     <View
@@ -39,11 +39,11 @@ export function TableHeader({ table, isPinned }: TableHeaderProps): ReactElement
           )}
           {table.columns.map(({ title, unit, weight }) => (
             <View key={title} style={{ flex: weight }}>
-              <AppText {...TEXT_PROPS} align="right">
+              <AppText {...TEXT_PROPS} align="right" maxFontSizeMultiplier={maxCellFontScale}>
                 {title}
               </AppText>
               {unit !== undefined && (
-                <AppText {...TEXT_PROPS} align="right">
+                <AppText {...TEXT_PROPS} align="right" maxFontSizeMultiplier={maxCellFontScale}>
                   {unit}
                 </AppText>
               )}

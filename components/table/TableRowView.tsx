@@ -28,7 +28,7 @@ function describeRow({ columns }: DailyTable, row: TableRow, missingText: string
 export function TableRowView({ table, row, isSummary = false }: TableRowViewProps): ReactElement {
   const styles = useTableStyles();
   const { translate } = useTranslation();
-  const { isStacked, regularVariant, strongVariant } = useTableLayout(table);
+  const { isStacked, maxCellFontScale, regularVariant, strongVariant } = useTableLayout(table);
   const cellsWeight = table.columns.reduce((total, { weight }) => total + weight, 0);
   const isHighlighted = row.highlight !== undefined;
   return (
@@ -66,6 +66,7 @@ export function TableRowView({ table, row, isSummary = false }: TableRowViewProp
                 isTabular
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={maxCellFontScale}
                 style={{ flex: weight }}
               >
                 {row.cells[columnIndex]}

@@ -1,12 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 
-import type { TextVariant } from '@/constants/typography';
+import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
 
 import type { DailyTable } from './dailyTable';
 
 export interface TableLayout {
   /** The label takes a line of its own, because it no longer fits beside the cells. */
   isStacked: boolean;
+  /** Keeps the widest figures of all columns on one line. */
+  maxCellFontScale: number;
   regularVariant: TextVariant;
   strongVariant: TextVariant;
 }
@@ -14,6 +16,8 @@ export interface TableLayout {
 const MAX_BODY_TEXT_COLUMN_COUNT = 2;
 /** The narrowest window, in points at the default font scale, that holds a row on one line. */
 const MIN_SINGLE_LINE_WIDTHS = { regular: 300, compact: 360 };
+/** The window width, in points at the default font scale, that the cells of a compact table need. */
+const COMPACT_CELLS_WIDTH = 260;
 
 export function useTableLayout({ columns }: DailyTable): TableLayout {
   const { width, fontScale } = useWindowDimensions();
@@ -22,6 +26,9 @@ export function useTableLayout({ columns }: DailyTable): TableLayout {
     isStacked:
       columns.length > 1 &&
       width / fontScale < MIN_SINGLE_LINE_WIDTHS[isCompact ? 'compact' : 'regular'],
+    maxCellFontScale: isCompact
+      ? Math.max(width / COMPACT_CELLS_WIDTH, 1)
+      : TEXT_VARIANTS.body.maxFontScale,
     regularVariant: isCompact ? 'secondary' : 'body',
     strongVariant: isCompact ? 'secondaryStrong' : 'bodyStrong',
   };

@@ -1,4 +1,6 @@
 import type { Device } from '../support/device';
+import { removeObservedDays } from '../support/observations';
+import { NOW } from '../support/savedSimulations';
 import {
   choosePattern,
   choosePreset,
@@ -7,10 +9,8 @@ import {
   pickDates,
   runSetup,
 } from '../support/simulator';
-import { removeObservedDays } from '../support/observations';
 import { defineScene } from './scene';
-
-const NOW = '2026-08-26T03:00:00Z';
+import { openAtStation } from './sceneSetup';
 
 async function runPeriod(app: Device, startDate: string, endDate: string) {
   await choosePattern(app, 1);
@@ -52,12 +52,14 @@ defineScene('result charts: period lengths', async (app, capture) => {
 });
 
 defineScene('result charts: sub-zero winter', async (app, capture) => {
-  const station = { currentStationId: 'demo-sapporo', recentStationIds: [], isChoiceUnsent: true };
-  await app.open({ now: NOW, email: 'all@example.com', storedState: { station } });
+  await openAtStation(app, 'demo-sapporo', NOW);
   await openSetup(app);
   await pickDates(app, { referenceDate: '2026-02-10' });
   await runPeriod(app, '2025-11-15', '2026-04-20');
   await capture('charts-sub-zero', { isFullHeight: true });
+  await app.press(app.translate('results.edit'));
+  await runPeriod(app, '2025-12-20', '2026-02-05');
+  await capture('charts-negative-total', { isFullHeight: true });
 });
 
 defineScene('result charts: counting backward', async (app, capture) => {

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import type { FakeReminders } from '@/dev/fakes/reminders';
 import type { SimulationCreate } from '@/services/api/generated';
 
 import { API_URL } from '../support/addresses';
@@ -16,6 +19,7 @@ import {
 import { submitSignIn } from '../support/signIn';
 import { openSetup, runSetup } from '../support/simulator';
 import { defineScene } from './scene';
+import { fulfillWithError, LONGEST_NAME_STATION_ID } from './sceneSetup';
 
 const NAMES = {
   ja: [
@@ -38,6 +42,12 @@ const NAMES = {
     'Spring broad beans',
     'West paddy last year',
   ],
+};
+
+/** 40 characters, the limit. */
+const LONGEST_NAMES = {
+  ja: '山あいの棚田（上段から三枚目まで）ひとめぼれ・特別栽培米の刈り取り適期の再確認用',
+  en: 'Upper three terraces by the Motosu river',
 };
 
 const PLOTS: Partial<SimulationCreate>[] = [
@@ -100,9 +110,7 @@ defineScene('home while loading and after a server error', async (app, capture) 
   await expect(app.getControl(app.translate('home.search.title'))).toBeVisible();
   await capture('home-loading');
 
-  await app.page.route(dataUrl, (route) =>
-    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
+  await app.page.route(dataUrl, (route) => fulfillWithError(route));
   await app.page.reload();
   await expect(app.getText(app.translate('home.sync.listFailedTitle'))).toBeVisible();
   await capture('home-error', { isFullHeight: true });
@@ -112,6 +120,8 @@ defineScene('home with many plots', async (app, capture) => {
   await openPaidAccount(app, PLOTS.length);
   await app.press(app.translate('home.finished', { count: 2 }));
   await capture('home-many', { isFullHeight: true });
+  await app.page.getByLabel(app.translate('home.searchPlaceholder')).fill('xyz');
+  await capture('home-no-match', { isFullHeight: true });
 });
 
 defineScene('a saved simulation', async (app, capture) => {
@@ -141,4 +151,65 @@ defineScene('a read-only simulation', async (app, capture) => {
   await capture('home-read-only', { isFullHeight: true });
   await getCard(app, name).click();
   await capture('detail-read-only');
+});
+
+defineScene('the longest simulation and station names', async (app, capture) => {
+  const name = LONGEST_NAMES[app.language];
+  const grower = await Grower.signUp(app, [
+    { ...PLOTS[4], name, stationId: LONGEST_NAME_STATION_ID, startDate: '2026-08-20' },
+  ]);
+  await grower.grantPlan();
+  const station = {
+    currentStationId: LONGEST_NAME_STATION_ID,
+    recentStationIds: [],
+    isChoiceUnsent: true,
+  };
+  await app.open({ email: grower.email, now: NOW, storedState: { station } });
+  await app.page.getByTestId('latest-day').waitFor();
+  await capture('home-longest-names', { isFullHeight: true });
+  await getCard(app, name).click();
+  await app.page.getByTestId('result-hero').waitFor();
+  await capture('detail-longest-names');
+  await app.press(app.translate('saved.detail.rename'));
+  await app.fill(app.translate('saved.name.label'), `${name}2`);
+  await capture('detail-rename-too-long');
+});
+
+defineScene('a refused notification permission', async (app, capture) => {
+  const name = NAMES[app.language][0];
+  const grower = await Grower.signUp(app, [{ name }]);
+  await app.open({ email: grower.email, now: NOW });
+  await getCard(app, name).click();
+  await app.page.evaluate(() =>
+    (globalThis.devAdapters.reminders as FakeReminders).setPermissionAnswer(false),
+  );
+  await app.press(app.translate('saved.detail.remind'));
+  await app.press(app.translate('saved.reminder.title'), 'switch');
+  await app.getText(app.translate('saved.reminder.denied')).waitFor();
+  await capture('detail-reminder-refused');
+});
+
+defineScene('a simulation deleted on another phone', async (app, capture) => {
+  const [id, name] = [randomUUID(), NAMES[app.language][0]];
+  const grower = await Grower.signUp(app, [{ id, name }]);
+  await app.open({ email: grower.email, now: NOW });
+  await getCard(app, name).click();
+  await app.page.getByTestId('result-hero').waitFor();
+  await grower.deleteSimulation(id);
+  await app.getText(app.translate('saved.detail.missingTitle')).waitFor();
+  await capture('detail-deleted-elsewhere');
+});
+
+defineScene('home with a full storage', async (app, capture) => {
+  await app.open({ now: NOW });
+  await openSetup(app);
+  await runSetup(app);
+  await app.page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('localStorage is full', 'QuotaExceededError');
+    };
+  });
+  await saveResult(app, NAMES[app.language][0]);
+  await app.getText(app.translate('home.sync.storageFull')).waitFor();
+  await capture('home-storage-full');
 });

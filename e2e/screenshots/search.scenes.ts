@@ -3,12 +3,10 @@ import type { Route } from '@playwright/test';
 import type { Device } from '../support/device';
 import { OBSERVATIONS_URL, removeObservedDays } from '../support/observations';
 import { defineScene } from './scene';
-
-const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
+import { fulfillWithError, openAtStation } from './sceneSetup';
 
 async function openSearch(app: Device, stationId?: string) {
-  const station = { currentStationId: stationId, recentStationIds: [], isChoiceUnsent: true };
-  await app.open(stationId ? { email: 'all@example.com', storedState: { station } } : {});
+  await (stationId ? openAtStation(app, stationId) : app.open());
   await app.press(new RegExp(`^${app.translate('home.search.title')}`));
 }
 
@@ -95,7 +93,7 @@ defineScene('search: load states', async (app, capture) => {
   );
   await fetchRange(app, '2023-07-01', '2023-07-10');
   await capture('search-loading');
-  await (await pendingRoute).fulfill({ status: 500, headers: CORS_HEADERS });
+  await fulfillWithError(await pendingRoute);
   await capture('search-error');
   await app.page.unroute(OBSERVATIONS_URL);
   await app.setOffline(true);
@@ -107,13 +105,7 @@ defineScene('search: load states', async (app, capture) => {
 
 defineScene('search: locked station', async (app, capture) => {
   await openSearch(app, 'demo-osaka');
-  await app.page.route(OBSERVATIONS_URL, (route) =>
-    route.fulfill({
-      status: 403,
-      headers: CORS_HEADERS,
-      json: { code: 'station_locked', message: '' },
-    }),
-  );
+  await app.page.route(OBSERVATIONS_URL, (route) => fulfillWithError(route, 403, 'station_locked'));
   await fetchRange(app, '2023-07-01', '2023-07-10');
   await app.getControl(app.translate('plans.title'), 'heading').first().waitFor();
   await app.press(app.translate('common.back'));

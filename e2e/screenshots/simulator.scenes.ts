@@ -1,4 +1,6 @@
 import { expect } from '../support/fixtures';
+import { OBSERVATIONS_URL } from '../support/observations';
+import { NOW } from '../support/savedSimulations';
 import {
   choosePattern,
   choosePreset,
@@ -8,18 +10,18 @@ import {
   runSetup,
 } from '../support/simulator';
 import { defineScene } from './scene';
-
-const NOW = '2026-08-26T03:00:00Z';
+import { fulfillWithError, LONGEST_NAME_STATION_ID, openAtStation } from './sceneSetup';
 
 defineScene('simulator setup', async (app, capture) => {
   await app.open({ now: NOW });
   await openSetup(app);
   await capture('setup');
   await fillFields(app, { base: '-2' });
-  await capture('setup-error');
+  await capture('setup-error', { isFullHeight: true });
   await app.press(app.translate('simulator.presets.choose'));
   await capture('setup-presets');
   await app.press(app.translate('simulator.presets.crops.broadBean'));
+  await expect(app.page.getByRole('dialog')).toBeHidden();
   await app.press(app.translate('simulator.advanced.title'));
   await capture('setup-advanced', { isFullHeight: true });
   await app.press(app.translate('simulator.elevation.title'));
@@ -75,7 +77,7 @@ defineScene('simulator results without data', async (app, capture) => {
   await pickDates(app, { startDate: '2019-04-01' });
   await app.press(app.translate('simulator.run'));
   await capture('results-loading');
-  await pendingRoutes[0].fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
+  await fulfillWithError(pendingRoutes[0]);
   await expect(app.getText(app.translate('errors.loadFailedTitle'))).toBeVisible();
   await capture('results-error');
 
@@ -103,4 +105,24 @@ defineScene('simulator results offline two days later', async (app, capture) => 
   await capture('results-offline');
   await app.page.getByTestId('run-on-cached-days').click();
   await capture('results-offline-fallback');
+});
+
+defineScene('simulator results at a station without normals', async (app, capture) => {
+  await app.page.route(/\/normals\?/, (route) => fulfillWithError(route, 404, 'normals_missing'));
+  await openAtStation(app, LONGEST_NAME_STATION_ID, NOW);
+  await openSetup(app);
+  await app.press(app.translate('simulator.run'));
+  await app.getText(app.translate('errors.codes.normals_missing')).waitFor();
+  await capture('results-no-normals');
+});
+
+defineScene('simulator results at a locked station', async (app, capture) => {
+  await openAtStation(app, 'demo-osaka', NOW);
+  await openSetup(app);
+  await app.page.route(OBSERVATIONS_URL, (route) => fulfillWithError(route, 403, 'station_locked'));
+  await pickDates(app, { startDate: '2019-04-01' });
+  await app.press(app.translate('simulator.run'));
+  await app.getControl(app.translate('plans.title'), 'heading').first().waitFor();
+  await app.press(app.translate('common.back'));
+  await capture('results-locked');
 });

@@ -60,6 +60,11 @@ export class Grower {
     );
   }
 
+  async deleteSimulation(id: string) {
+    const { request, headers } = this;
+    await expect(await request.delete(`${API_URL}/simulations/${id}`, { headers })).toBeOK();
+  }
+
   async listSimulations(): Promise<Simulation[]> {
     return (await this.request.get(`${API_URL}/simulations`, { headers: this.headers })).json();
   }

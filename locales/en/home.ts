@@ -12,7 +12,7 @@ export const home: Translation<typeof source> = {
     precipitation: 'Precipitation',
     sunshine: 'Sunshine',
     notObserved: 'Not observed',
-    noRecentData: 'No recent observations have arrived from %{station}.',
+    noRecentData: 'No observations have arrived from %{station} yet.',
     offline: 'Saved simulations show their last results.',
   },
   search: { title: 'Weather search', subtitle: 'Past daily values' },
@@ -36,7 +36,7 @@ export const home: Translation<typeof source> = {
     message: 'Upload to use them on your other phones too. If you don’t, they stay on this phone.',
     accept: 'Upload',
     decline: 'Keep here',
-    done: 'Moved to your account',
+    done: 'Uploaded to your account',
   },
   sync: {
     unsentTitle: { one: '1 change not sent yet', other: '%{count} changes not sent yet' },
@@ -45,7 +45,9 @@ export const home: Translation<typeof source> = {
       'The server didn’t accept a change. It is kept on this phone: edit and save it again, or delete it.',
     limitReached:
       'Your account holds as many simulations as it can. Delete some that you no longer need.',
-    listFailedTitle: 'Couldn’t refresh your saved simulations',
+    listFailedTitle: 'Couldn’t refresh this list',
+    storageUnreadable:
+      'The data on this phone couldn’t be read, and new changes can’t be kept. Close the app and open it again.',
     storageFull:
       'This phone is out of storage, so changes can’t be kept on it. Please free some space.',
   },

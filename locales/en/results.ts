@@ -9,23 +9,25 @@ export const results: Translation<typeof source> = {
     period: 'Total for %{period}',
     reaches: 'Reaches %{target} °C·days',
     reached: 'Reached %{target} °C·days',
-    startBy: 'Start date for %{target} °C·days by %{date}',
-    normalsFromToday: '%{label} (normals from today)',
-    normalsFromDate: '%{label} (normals from %{date})',
+    startBy: 'Start date to reach %{target}\u00A0°C·days by\u00A0%{date}',
+    normalsFromToday: '(normals from today)',
+    normalsFromDate: '(normals from %{date})',
     weekday: '%{weekday}',
     daysAhead: { one: 'in %{count} day', other: 'in %{count} days' },
     daysAgo: { one: '%{count} day ago', other: '%{count} days ago' },
     observedTotal: '%{total} observed through %{date}',
     filledTotal: '%{total} accumulated through %{date}',
     normalsOnly: 'Calculated from normals alone',
+    observationsOnly: 'Calculated from observations alone',
     progress: 'Progress to the target',
-    window: 'Window %{period}, up to %{target} °C·days',
+    window: 'Harvest window %{period}',
     windowNotReached: '%{target} °C·days is not reached within %{count} days',
     windowPending: 'The date for %{target} °C·days appears once its data has loaded',
   },
   notReached: {
     title: 'Target not reached',
-    message: '%{count} days add up to %{total} °C·days, short of the target of %{target}.',
+    message: '%{count} days add up to %{total}\u00A0°C·days, short of the target of %{target}.',
+    normalsFrom: 'Days from %{date} use normals.',
     advice: 'Try a lower target or a lower base temperature.',
   },
   totals: { start: 'Start', end: 'End', total: 'Total', partialTotal: 'Partial total' },
@@ -38,21 +40,21 @@ export const results: Translation<typeof source> = {
     orEarlier: '%{date} or earlier',
     notReached: 'Not reached',
     loading: 'Loading recent years',
-    shortHistory: 'Needs %{count} years of records',
-    loadFailed: 'Recent years could not be loaded',
+    shortHistory: 'Needs %{count} recent years of records',
+    loadFailed: 'Couldn’t load recent years',
     likelyDate:
-      'Replaying the last %{count} years at today’s temperature level gives about %{date}.',
+      'The last %{count} years, adjusted for recent temperatures, point to about %{date}.',
     likelyTotal:
-      'Replaying the last %{count} years at today’s temperature level gives about %{total} °C·days.',
+      'The last %{count} years, adjusted for recent temperatures, point to about %{total}\u00A0°C·days.',
     likelyNotReached:
-      'Replaying the last %{count} years at today’s temperature level mostly misses the target.',
+      'Most of the last %{count} years, adjusted for recent temperatures, miss the target.',
     warmer:
       'The result from normals is outside this range because recent years add up heat faster.',
     cooler:
       'The result from normals is outside this range because recent years add up heat more slowly.',
     someNotReached: 'In %{count} of them the target is not reached.',
     ignoresOffset: 'The range leaves out your offset for days to come.',
-    farAhead: 'It assumes that level also holds more than a year ahead.',
+    farAhead: 'Recent temperatures are assumed to hold more than a year ahead.',
   },
   comparison: {
     normal: 'Against normal',
@@ -69,23 +71,26 @@ export const results: Translation<typeof source> = {
         one: '%{count} day longer than last year',
         other: '%{count} days longer than last year',
       },
-      level: 'Level with last year',
-      total: '%{difference} °C·days on last year',
+      same: 'Same as last year',
+      total: '%{difference} °C·days vs last year',
     },
     figure: {
       early: { one: '%{count} day early', other: '%{count} days early' },
       late: { one: '%{count} day late', other: '%{count} days late' },
       shorter: { one: '%{count} day shorter', other: '%{count} days shorter' },
       longer: { one: '%{count} day longer', other: '%{count} days longer' },
-      level: 'Level',
-      total: '%{difference} °C·days',
+      same: 'Same',
+      total: '%{difference}',
     },
   },
   filled: {
-    some: {
-      one: '%{count} day without an observation uses its normal. The last observation is from %{date}.',
-      other:
-        '%{count} days without an observation use their normals. The last observation is from %{date}.',
+    gaps: {
+      one: '%{count} day without an observation uses its normal.',
+      other: '%{count} days without an observation use their normals.',
+    },
+    outdated: {
+      one: '%{count} day without an observation uses its normal. Observations end on %{date}.',
+      other: '%{count} days without an observation use their normals. Observations end on %{date}.',
     },
     all: {
       one: 'This period has no observations, so its %{count} past day uses its normal too.',
@@ -94,7 +99,7 @@ export const results: Translation<typeof source> = {
   },
   fallback: {
     run: 'Run on data through %{date}',
-    notice: 'Observed through %{date}; later days use normals. It updates when you are connected.',
+    notice: 'Observed through %{date}. This updates once you’re back online.',
   },
   guideSubtitle: 'Observations, normals and the likely range',
   csv: {
@@ -121,7 +126,7 @@ export const results: Translation<typeof source> = {
     referenceDate: 'Reference date',
     lastObservedDate: 'Last observed date',
     filledDayCount: 'Days filled with normals',
-    likelyRange: 'With recent weather (10% / 50% / 90%)',
+    likelyRange: 'Likely range (10% / 50% / 90%)',
     columns: {
       date: 'Date',
       source: 'Source',

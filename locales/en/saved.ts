@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const saved: Translation<typeof source> = {
   name: {
     label: 'Name',
-    placeholder: 'For example, East paddy',
+    placeholder: 'e.g. East paddy',
     required: 'Enter a name',
     tooLong: 'Use at most %{limit} characters',
   },
@@ -74,7 +74,7 @@ export const saved: Translation<typeof source> = {
     stationLocked: 'This station isn’t in your plan, so this is the last result.',
   },
   lastResult: {
-    heading: 'Result as of %{date}',
+    asOf: 'Result as of %{date}',
   },
   reminder: {
     channelName: 'Date reminders',
@@ -84,7 +84,7 @@ export const saved: Translation<typeof source> = {
     daysBefore: { one: '1 day before', other: '%{count} days before' },
     scheduled: 'Reminder on %{date} at %{hour}:00.',
     explanation:
-      'It counts back from the date or the early end of its likely range, whichever is first, and is rescheduled whenever you open the app and the date is refreshed.',
+      'Counts back from the predicted date or the start of its likely range, whichever is first. Rescheduled each time you open the app.',
     notScheduled: 'No reminder is due: its day has passed, or falls after your plan ends.',
     noDate: 'The target isn’t reached, so there is no date to remind you of.',
     denied: 'Notifications aren’t allowed on this phone.',
@@ -96,8 +96,8 @@ export const saved: Translation<typeof source> = {
     earlyBody: 'With recent weather it could be as early as %{date}.',
   },
   csv: {
-    likelyLow: 'With recent weather (10%)',
-    likelyHigh: 'With recent weather (90%)',
+    likelyLow: 'Likely range (10%)',
+    likelyHigh: 'Likely range (90%)',
     pastTotal: 'Total before the reference date (°C·days)',
     isReferenceDateFixed: 'Reference date mode',
     fixed: 'Fixed',

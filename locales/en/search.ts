@@ -21,7 +21,7 @@ export const search: Translation<typeof source> = {
   quickRanges: { lastSevenDays: 'Last 7 days', lastMonth: 'Last month', thisYear: 'This year' },
   fetch: 'Fetch',
   rangeErrors: {
-    tooEarly: 'This station’s records start on %{firstDate}',
+    tooEarly: 'This station has no records before %{firstDate}',
     tooLate: 'Choose a date up to yesterday',
     endBeforeStart: 'The end can’t be before the start',
     tooLong: 'Choose a period of at most %{maxDayCount} days',

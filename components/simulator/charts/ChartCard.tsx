@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 interface ChartCardProps {
   title: string;
@@ -21,9 +22,12 @@ export function ChartCard({
   children,
   testID,
 }: ChartCardProps): ReactElement {
+  // Left to wrap, some cards of one screen would stack their figure and others not.
+  const isStacked = useIsNarrow() && figure !== undefined;
+
   return (
     <Card style={styles.card} testID={testID}>
-      <View accessible role="heading" style={[styles.row, styles.heading]}>
+      <View accessible role="heading" style={!isStacked && [styles.row, styles.heading]}>
         <AppText variant="bodyStrong">{title}</AppText>
         <View style={styles.row}>
           {figure !== undefined && <AppText variant="statistic">{figure}</AppText>}

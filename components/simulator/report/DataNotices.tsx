@@ -15,6 +15,13 @@ export function DataNotices({ run, report }: ReportPartProps): ReactElement {
   const { formatMonthDay } = useFormatters();
   const { sourceCounts, lastObservedDate } = summarizeSimulation(run.result);
   const count = sourceCounts.filled;
+
+  function formatFilledDays(): string {
+    if (lastObservedDate === null) return translate('results.filled.all', { count });
+    const lastPastDay = run.result.dailyValues[sourceCounts.observed + count - 1];
+    if (lastPastDay?.source === 'observed') return translate('results.filled.gaps', { count });
+    return translate('results.filled.outdated', { count, date: formatMonthDay(lastObservedDate) });
+  }
   return (
     <>
       {run === report.fallbackRun && (
@@ -25,16 +32,7 @@ export function DataNotices({ run, report }: ReportPartProps): ReactElement {
           })}
         />
       )}
-      {count > 0 && (
-        <Notice
-          tone="warning"
-          message={
-            lastObservedDate === null
-              ? translate('results.filled.all', { count })
-              : translate('results.filled.some', { count, date: formatMonthDay(lastObservedDate) })
-          }
-        />
-      )}
+      {count > 0 && <Notice tone="warning" message={formatFilledDays()} />}
     </>
   );
 }

@@ -16,16 +16,21 @@ export function HeroProgress({ run: { input, result } }: { run: SimulationRun })
   const { formatNumber, formatShortDate } = useFormatters();
   const { sourceCounts, pastTotal } = summarizeSimulation(result);
   const pastDayCount = sourceCounts.observed + sourceCounts.filled;
-  const basisText =
-    pastDayCount === 0
-      ? translate('results.hero.normalsOnly')
-      : translate(
-          sourceCounts.filled === 0 ? 'results.hero.observedTotal' : 'results.hero.filledTotal',
-          {
-            date: formatShortDate(addDays(result.resultStart, pastDayCount - 1)),
-            total: formatNumber(pastTotal),
-          },
-        );
+
+  function formatBasis(): string {
+    if (pastDayCount === 0) return translate('results.hero.normalsOnly');
+    // The figure above is already this total.
+    if (input.pattern === 1 && sourceCounts.observed === result.dailyValues.length)
+      return translate('results.hero.observationsOnly');
+    return translate(
+      sourceCounts.filled === 0 ? 'results.hero.observedTotal' : 'results.hero.filledTotal',
+      {
+        date: formatShortDate(addDays(result.resultStart, pastDayCount - 1)),
+        total: formatNumber(pastTotal),
+      },
+    );
+  }
+
   const { targetCD } = input;
   const percent =
     targetCD === null || pastDayCount === 0
@@ -43,7 +48,7 @@ export function HeroProgress({ run: { input, result } }: { run: SimulationRun })
       )}
       <View style={styles.row}>
         <AppText variant="secondary" color="onAccent" style={styles.basis}>
-          {basisText}
+          {formatBasis()}
         </AppText>
         {percent !== null && (
           <AppText variant="secondaryStrong" color="onAccent">

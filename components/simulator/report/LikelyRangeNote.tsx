@@ -22,7 +22,7 @@ export function LikelyRangeNote({
   run: { input, result },
   ensemble,
 }: LikelyRangeNoteProps): ReactElement {
-  const { translate, language } = useTranslation();
+  const { translate } = useTranslation();
   const { formatMonthDay, formatNumber } = useFormatters();
   const range = getLikelyRange(input, ensemble);
   const count = ensemble.memberCount;
@@ -52,7 +52,7 @@ export function LikelyRangeNote({
 
   return (
     <View testID="likely-range-note" style={styles.note}>
-      <InlineNote icon={Info} message={sentences.join(language === 'ja' ? '' : ' ')} />
+      <InlineNote icon={Info} message={sentences.join('\n')} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SPACING } from '@/constants/theme';
 import type { SimulationResult } from '@/domain/simulation';
+import { summarizeSimulation } from '@/domain/simulationSummary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -16,7 +17,8 @@ interface NotReachedCardProps {
 
 export function NotReachedCard({ targetCD, result }: NotReachedCardProps): ReactElement {
   const { translate } = useTranslation();
-  const { formatCompactNumber, formatNumber } = useFormatters();
+  const { formatCompactNumber, formatMonthDay, formatNumber } = useFormatters();
+  const { firstNormalDate } = summarizeSimulation(result);
   return (
     <Card style={styles.card}>
       <AppText role="heading" variant="headline">
@@ -33,6 +35,11 @@ export function NotReachedCard({ targetCD, result }: NotReachedCardProps): React
         fraction={result.resultTotal / targetCD}
         accessibilityLabel={translate('results.hero.progress')}
       />
+      {firstNormalDate !== null && (
+        <AppText variant="secondary" color="muted">
+          {translate('results.notReached.normalsFrom', { date: formatMonthDay(firstNormalDate) })}
+        </AppText>
+      )}
       <AppText variant="secondary" color="muted">
         {translate('results.notReached.advice')}
       </AppText>

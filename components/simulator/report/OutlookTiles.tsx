@@ -7,7 +7,7 @@ import { Statistic } from '@/components/ui/Statistic';
 import { SPACING } from '@/constants/theme';
 import type { Comparison } from '@/domain/comparison';
 import type { SimulationPattern } from '@/domain/simulation';
-import { getCountedRange } from '@/domain/simulationSummary';
+import { getCountedRange, summarizeSimulation } from '@/domain/simulationSummary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -17,11 +17,11 @@ import type { ReportPartProps } from './reportProps';
 /** Wide enough for "14 days early" and "9/27〜10/12" on one line. */
 export const MIN_TILE_WIDTH = 156;
 
-type Wording = 'total' | 'level' | 'early' | 'late' | 'shorter' | 'longer';
+type Wording = 'total' | 'same' | 'early' | 'late' | 'shorter' | 'longer';
 
 function getWording(pattern: SimulationPattern, leadDayCount: number | null): Wording {
   if (leadDayCount === null) return 'total';
-  if (leadDayCount === 0) return 'level';
+  if (leadDayCount === 0) return 'same';
   // Warm weather moves a start date later, so "early" would read the wrong way round there.
   if (pattern === 3) return leadDayCount > 0 ? 'shorter' : 'longer';
   return leadDayCount > 0 ? 'early' : 'late';
@@ -33,6 +33,10 @@ export function OutlookTiles({ run, report }: ReportPartProps): ReactElement {
   const { formatNumber, formatSignedNumber } = useFormatters();
   const { normalComparison, lastYearComparison, historyState } = report;
   const hasFutureDays = getCountedRange(run.result).endDate >= run.input.referenceToday;
+  // A result made of plain normals always equals the normal year.
+  const isNormalCompared =
+    summarizeSimulation(run.result).sourceCounts.observed > 0 || run.input.forecastOffsetC !== 0;
+  const hasLastYearTile = !hasFutureDays || !isNormalCompared;
 
   function formatComparison(comparison: Comparison, form: 'figure' | 'lastYearCaption'): string {
     const { leadDayCount, totalDifference } = comparison;
@@ -46,6 +50,10 @@ export function OutlookTiles({ run, report }: ReportPartProps): ReactElement {
     return comparison ? formatComparison(comparison, 'figure') : formatNumber(null);
   }
 
+  function getUnit(comparison: Comparison | null): string | undefined {
+    return comparison?.leadDayCount === null ? translate('common.units.degreeDays') : undefined;
+  }
+
   function formatMissingReason(): string | undefined {
     if (lastYearComparison) return undefined;
     if (historyState.status === 'ready') return translate('results.comparison.lastYearMissing');
@@ -57,24 +65,28 @@ export function OutlookTiles({ run, report }: ReportPartProps): ReactElement {
   return (
     <EqualColumns minColumnWidth={MIN_TILE_WIDTH} gap={SPACING.gap}>
       {hasFutureDays && <LikelyRangeTile run={run} report={report} />}
-      <Card style={styles.tile}>
-        <Statistic
-          testID="normal-comparison"
-          label={translate('results.comparison.normal')}
-          value={formatFigure(normalComparison)}
-          caption={
-            hasFutureDays && lastYearComparison
-              ? formatComparison(lastYearComparison, 'lastYearCaption')
-              : undefined
-          }
-        />
-      </Card>
-      {!hasFutureDays && (
+      {isNormalCompared && (
+        <Card style={styles.tile}>
+          <Statistic
+            testID="normal-comparison"
+            label={translate('results.comparison.normal')}
+            value={formatFigure(normalComparison)}
+            unit={getUnit(normalComparison)}
+            caption={
+              !hasLastYearTile && lastYearComparison
+                ? formatComparison(lastYearComparison, 'lastYearCaption')
+                : undefined
+            }
+          />
+        </Card>
+      )}
+      {hasLastYearTile && (
         <Card style={styles.tile}>
           <Statistic
             testID="last-year-comparison"
             label={translate('results.comparison.lastYear')}
             value={formatFigure(lastYearComparison)}
+            unit={getUnit(lastYearComparison)}
             caption={formatMissingReason()}
           />
         </Card>

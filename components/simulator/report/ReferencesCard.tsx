@@ -1,5 +1,4 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
 
 import { ListCard } from '@/components/ui/ListCard';
@@ -9,6 +8,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePresetTexts } from '@/hooks/usePresetTexts';
 import { useTranslation } from '@/hooks/useTranslation';
 
+import { PRESET_CATEGORY_ICONS } from '../presetIcons';
 import { PresetSourceNote } from '../PresetSourceNote';
 
 /** The preset's published figure and source, and the way to the calculation guide. */
@@ -21,7 +21,7 @@ export function ReferencesCard({ presetId }: { presetId: string | null }): React
     <ListCard>
       {preset && (
         <ListRow
-          icon={Wheat}
+          icon={PRESET_CATEGORY_ICONS[preset.category]}
           title={formatPresetName(preset)}
           subtitle={formatPresetDetails(preset)}
         />

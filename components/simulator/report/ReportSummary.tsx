@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { CumulativeChartCard } from '../charts/CumulativeChartCard';
 import { DataNotices } from './DataNotices';
@@ -9,8 +9,12 @@ import type { ReportPartProps } from './reportProps';
 import { ResultHero } from './ResultHero';
 import { TotalsCard } from './TotalsCard';
 
+interface ReportSummaryProps extends ReportPartProps {
+  belowAnswer: ReactNode;
+}
+
 /** Everything above the Graph/Table toggle. */
-export function ReportSummary({ run, report }: ReportPartProps): ReactElement {
+export function ReportSummary({ run, report, belowAnswer }: ReportSummaryProps): ReactElement {
   const { input, result } = run;
   const { ensemble } = report;
   return (
@@ -21,6 +25,7 @@ export function ReportSummary({ run, report }: ReportPartProps): ReactElement {
         <ResultHero run={run} report={report} />
       )}
       <DataNotices run={run} report={report} />
+      {belowAnswer}
       <TotalsCard result={result} settings={report.settings} />
       <OutlookTiles run={run} report={report} />
       {ensemble && <LikelyRangeNote run={run} ensemble={ensemble} />}

@@ -2,40 +2,38 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { SPACING } from '@/constants/theme';
 
+import { AnswerRow } from './AnswerRow';
 import { HeroProgress } from './HeroProgress';
 import type { ReportPartProps } from './reportProps';
 import { useHeroTexts } from './useHeroTexts';
 
 /** The answer: the date that the pattern solves for, or the total of a period. */
 export function ResultHero({ run, report }: ReportPartProps): ReactElement {
-  const { label, figure, suffix, countdown, harvestWindow } = useHeroTexts(run, report);
+  const { label, normalsNote, countdown, harvestWindow } = useHeroTexts(run, report);
+
   return (
     <HeroCard testID="result-hero" style={styles.card}>
-      <AppText variant="secondaryStrong" color="onAccent">
-        {label}
-      </AppText>
-      <View style={styles.answer}>
-        <View accessible style={styles.figure}>
-          <AppText
-            testID="result-figure"
-            variant="hero"
-            color="onAccent"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.figureText}
-          >
-            {figure}
+      {/* Two texts, so that the line breaks between them and not inside the note. */}
+      <View accessible testID="result-label" style={styles.labels}>
+        <AppText variant="secondaryStrong" color="onAccent" style={styles.label}>
+          {label}
+        </AppText>
+        {normalsNote !== null && (
+          <AppText variant="secondary" color="onAccent" style={styles.label}>
+            {normalsNote}
           </AppText>
-          <AppText variant="bodyStrong" color="onAccent">
-            {suffix}
-          </AppText>
-        </View>
-        {countdown !== null && <Badge tone="hero" label={countdown} />}
+        )}
       </View>
+      <AnswerRow
+        isOnHero
+        testID="result-figure"
+        pattern={run.input.pattern}
+        result={run.result}
+        badgeLabel={countdown}
+      />
       {harvestWindow !== null && (
         <AppText variant="bodyStrong" color="onAccent">
           {harvestWindow}
@@ -48,19 +46,11 @@ export function ResultHero({ run, report }: ReportPartProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.tight },
-  answer: {
+  labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.small,
-  },
-  figure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
     alignItems: 'baseline',
     columnGap: SPACING.tight,
   },
-  figureText: { flexShrink: 1 },
+  label: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Statistic } from '@/components/ui/Statistic';
 import { SPACING } from '@/constants/theme';
+import { getYear } from '@/domain/calendar';
 import { findPreset } from '@/domain/presets';
 import type { SimulationResult } from '@/domain/simulation';
 import type { SimulationSettings } from '@/domain/simulationSettings';
@@ -22,10 +23,14 @@ interface TotalsCardProps {
 /** The resolved period and its total, above every setting that they depend on. */
 export function TotalsCard({ result, settings }: TotalsCardProps): ReactElement {
   const { translate } = useTranslation();
-  const { formatNumber, formatShortDate } = useFormatters();
+  const { formatDate, formatNumber, formatShortDate } = useFormatters();
   const { formatPresetName } = usePresetTexts();
   const optionTexts = useOptionTexts(settings);
   const preset = findPreset(settings.presetId);
+  const { resultStart, resultEnd } = result;
+  // Beside "2024/12/10", an end of "12/10" would read as the same year.
+  const spansYears = resultEnd !== null && getYear(resultStart) !== getYear(resultEnd);
+  const formatPeriodDate = spansYears ? formatDate : formatShortDate;
   const settingTexts = [
     ...(preset ? [formatPresetName(preset)] : []),
     ...optionTexts,
@@ -45,13 +50,13 @@ export function TotalsCard({ result, settings }: TotalsCardProps): ReactElement 
           testID="result-start"
           style={styles.statistic}
           label={translate('results.totals.start')}
-          value={formatShortDate(result.resultStart)}
+          value={formatPeriodDate(resultStart)}
         />
         <Statistic
           testID="result-end"
           style={styles.statistic}
           label={translate('results.totals.end')}
-          value={result.resultEnd === null ? formatNumber(null) : formatShortDate(result.resultEnd)}
+          value={resultEnd === null ? formatNumber(null) : formatPeriodDate(resultEnd)}
         />
         <Statistic
           testID="result-total"

@@ -7,11 +7,12 @@ import type { SimulationReportState } from '@/hooks/useSimulationReport';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
 
+import { useAnswerLabel } from './useAnswerLabel';
+
 export interface HeroTexts {
   label: string;
-  figure: string;
-  /** The weekday of a date, or the unit of a total. */
-  suffix: string;
+  /** From which date normals are used, when the result has both past and future days. */
+  normalsNote: string | null;
   countdown: string | null;
   harvestWindow: string | null;
 }
@@ -22,32 +23,17 @@ export function useHeroTexts(
   { settings, secondResult }: SimulationReportState,
 ): HeroTexts {
   const { translate } = useTranslation();
-  const formatters = useFormatters();
-  const { formatCompactNumber, formatDateRange, formatShortDate } = formatters;
+  const { formatCompactNumber, formatDateRange, formatShortDate } = useFormatters();
   const today = useToday();
+  const label = useAnswerLabel(input, result);
   const { startDate, endDate } = getCountedRange(result);
   const solvedDate = getSolvedDate(input.pattern, result);
-  const hasNormalDays = endDate >= input.referenceToday;
 
-  function formatQuestion(): string {
-    if (input.targetCD === null) {
-      return translate('results.hero.period', { period: formatDateRange(startDate, endDate) });
-    }
-    const target = formatCompactNumber(input.targetCD);
-    if (input.pattern === 3)
-      return translate('results.hero.startBy', { target, date: formatShortDate(endDate) });
-    return translate(hasNormalDays ? 'results.hero.reaches' : 'results.hero.reached', { target });
-  }
-
-  function formatLabel(): string {
-    const label = formatQuestion();
-    if (!hasNormalDays || startDate >= input.referenceToday) return label;
-    if (input.referenceToday === today)
-      return translate('results.hero.normalsFromToday', { label });
-    return translate('results.hero.normalsFromDate', {
-      label,
-      date: formatShortDate(input.referenceToday),
-    });
+  function formatNormalsNote(): string | null {
+    const { referenceToday } = input;
+    if (endDate < referenceToday || startDate >= referenceToday) return null;
+    if (referenceToday === today) return translate('results.hero.normalsFromToday');
+    return translate('results.hero.normalsFromDate', { date: formatShortDate(referenceToday) });
   }
 
   function formatCountdown(date: IsoDate): string {
@@ -66,25 +52,14 @@ export function useHeroTexts(
       return translate('results.hero.windowNotReached', { target, count: MAX_SIMULATION_DAYS });
     }
     return translate('results.hero.window', {
-      target,
       period: formatDateRange(endDate, secondResult.resultEnd),
     });
   }
 
-  if (solvedDate === null) {
-    return {
-      label: formatLabel(),
-      figure: formatters.formatNumber(result.resultTotal),
-      suffix: translate('common.units.degreeDays'),
-      countdown: null,
-      harvestWindow: null,
-    };
-  }
   return {
-    label: formatLabel(),
-    figure: formatters.formatMonthDay(solvedDate),
-    suffix: translate('results.hero.weekday', { weekday: formatters.formatWeekday(solvedDate) }),
-    countdown: formatCountdown(solvedDate),
+    label,
+    normalsNote: formatNormalsNote(),
+    countdown: solvedDate && formatCountdown(solvedDate),
     harvestWindow: formatHarvestWindow(),
   };
 }

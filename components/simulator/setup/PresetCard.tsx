@@ -1,4 +1,3 @@
-import Wheat from 'lucide-react-native/icons/wheat';
 import { type ReactElement, useState } from 'react';
 
 import { ListCard } from '@/components/ui/ListCard';
@@ -11,6 +10,7 @@ import { useToday } from '@/hooks/useToday';
 import { useTrackEvent } from '@/hooks/useTrackEvent';
 import { useTranslation } from '@/hooks/useTranslation';
 
+import { PRESET_CATEGORY_ICONS } from '../presetIcons';
 import { PresetSourceNote } from '../PresetSourceNote';
 import { PresetSheet } from './PresetSheet';
 
@@ -37,7 +37,7 @@ export function PresetCard({ form, updateForm }: SimulationFormState): ReactElem
     <>
       <ListCard>
         <ListRow
-          icon={Wheat}
+          icon={PRESET_CATEGORY_ICONS[preset?.category ?? 'rice']}
           title={preset ? formatPresetName(preset) : translate('simulator.presets.choose')}
           subtitle={
             preset ? formatPresetDetails(preset) : translate('simulator.presets.chooseSubtitle')
