@@ -1,7 +1,7 @@
 import { addDays, type DateRange, type IsoDate } from './calendar';
 import type { ObservationSeries } from './weather';
 
-const RECENT_DAY_COUNT = 31;
+const LOOKUP_DAY_COUNT = 31;
 
 export interface LatestDay {
   date: IsoDate;
@@ -10,9 +10,19 @@ export interface LatestDay {
   sunshineH: number | null;
 }
 
-/** The days in which Home looks for a station's latest observation. */
-export function getRecentRange(today: IsoDate): DateRange {
-  return { startDate: addDays(today, -RECENT_DAY_COUNT), endDate: addDays(today, -1) };
+function getRangeEndingOn(endDate: IsoDate): DateRange {
+  return { startDate: addDays(endDate, 1 - LOOKUP_DAY_COUNT), endDate };
+}
+
+/**
+ * The days in which Home looks for a station's latest observation. The range ends yesterday unless
+ * `lastObservationDate` precedes that range: a cached station list can lag the observations.
+ */
+export function getLatestDayRange(lastObservationDate: IsoDate | null, today: IsoDate): DateRange {
+  const recentRange = getRangeEndingOn(addDays(today, -1));
+  return lastObservationDate !== null && lastObservationDate < recentRange.startDate
+    ? getRangeEndingOn(lastObservationDate)
+    : recentRange;
 }
 
 /** The last day of `series` that has a mean temperature. */
