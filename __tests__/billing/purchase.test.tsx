@@ -26,6 +26,15 @@ describe('offer', () => {
     expect(screen.getByRole('button', { name: 'Prefecture, Osaka (1 station)' })).toBeVisible();
   });
 
+  test('keeps that prefecture when the plan badge leads back from sign-in', async () => {
+    await openPlansForOsaka({ email: undefined });
+    await press('Sign in to buy');
+
+    await press(/^Plan: /);
+
+    expect(screen.getByRole('button', { name: 'Prefecture, Osaka (1 station)' })).toBeVisible();
+  });
+
   test('disables buying without prices', async () => {
     await openPlans({ arrange: ({ adapters }) => adapters.billing.setStoreAvailable(false) });
 
@@ -125,7 +134,7 @@ describe('successful purchase', () => {
 describe('unsuccessful purchase', () => {
   test.each([
     ['cancel', 'Purchase cancelled. You were not charged.'],
-    ['fail', /^The purchase did not go through/],
+    ['fail', /^The purchase didn’t go through/],
     ['pending', 'Waiting for your payment'],
   ])('"%s" is explained and leaves the entitlement unchanged', async (outcome, message) => {
     const app = await openPlans();
@@ -145,7 +154,7 @@ describe('unsuccessful purchase', () => {
     await press('Back');
     await press(/^Plan: /);
 
-    expect(screen.queryByText(/^The purchase did not go through/)).toBeNull();
+    expect(screen.queryByText(/^The purchase didn’t go through/)).toBeNull();
   });
 
   test.each([
