@@ -1,12 +1,12 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 
 import { createBarPath, getBars } from '@/components/charts/geometry/bars';
 import { createPlotScale } from '@/components/charts/geometry/plotFrame';
 import type { DailyColumn } from '@/domain/weather';
 
-import { createFrame, dailyValuesArbitrary } from './fixtures';
+import { createFrame, createDailyValuesArbitrary } from './fixtures';
 
-fc.configureGlobal({ seed: 1 });
+fastCheck.configureGlobal({ seed: 1 });
 
 /** The fixture frame is 100 points high for a domain of 0 to 100, so a bar's height is its value. */
 function layOutBars(values: DailyColumn) {
@@ -19,8 +19,8 @@ describe('getBars', () => {
   });
 
   it('never overlaps two bars', () => {
-    fc.assert(
-      fc.property(dailyValuesArbitrary(0, 100), (values) =>
+    fastCheck.assert(
+      fastCheck.property(createDailyValuesArbitrary(0, 100), (values) =>
         layOutBars(values).every(
           (bar, index, bars) => bar.left + bar.width <= (bars[index + 1]?.left ?? Infinity),
         ),
@@ -29,8 +29,8 @@ describe('getBars', () => {
   });
 
   it('keeps every bar inside the plot area', () => {
-    fc.assert(
-      fc.property(dailyValuesArbitrary(0, 100), (values) => {
+    fastCheck.assert(
+      fastCheck.property(createDailyValuesArbitrary(0, 100), (values) => {
         const { plotWidth } = createFrame(values.length);
         return layOutBars(values).every(
           (bar) => bar.left >= 0 && bar.left + bar.width <= plotWidth,
@@ -40,8 +40,8 @@ describe('getBars', () => {
   });
 
   it('keeps the peak when several days share a column', () => {
-    fc.assert(
-      fc.property(fc.integer({ min: 0, max: 730 }), (peakIndex) => {
+    fastCheck.assert(
+      fastCheck.property(fastCheck.integer({ min: 0, max: 730 }), (peakIndex) => {
         const values = Array.from({ length: 731 }, (_, dayIndex) =>
           dayIndex === peakIndex ? 75 : 2,
         );
@@ -51,8 +51,8 @@ describe('getBars', () => {
   });
 
   it('tiles dense bars on whole points without gaps, which prevents moiré', () => {
-    fc.assert(
-      fc.property(fc.integer({ min: 80, max: 731 }), (dayCount) =>
+    fastCheck.assert(
+      fastCheck.property(fastCheck.integer({ min: 80, max: 731 }), (dayCount) =>
         layOutBars(Array(dayCount).fill(10)).every(
           (bar, index, bars) =>
             Number.isInteger(bar.left) &&
@@ -73,8 +73,8 @@ function createEndBar(dayCount: number) {
 
 describe('createBarPath', () => {
   it('holds one closed subpath per bar', () => {
-    fc.assert(
-      fc.property(dailyValuesArbitrary(0, 100), (values) => {
+    fastCheck.assert(
+      fastCheck.property(createDailyValuesArbitrary(0, 100), (values) => {
         const path = createBarPath(values, createPlotScale(createFrame(values.length)));
         expect(path.split('Z').length - 1).toBe(layOutBars(values).length);
       }),

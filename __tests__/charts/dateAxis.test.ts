@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 
 import { type FormatDateTick, getDateTicks } from '@/components/charts/geometry/dateAxis';
 import { estimateTextWidth } from '@/components/charts/geometry/textWidth';
@@ -6,19 +6,22 @@ import { addDays, getDateParts } from '@/domain/calendar';
 
 import { createFrame } from './fixtures';
 
-fc.configureGlobal({ seed: 1 });
+fastCheck.configureGlobal({ seed: 1 });
 
 const formatLabel: FormatDateTick = (date, unit) => {
   const { year, month, day } = getDateParts(date);
   return { day: `${month}/${day}`, month: `${month}月`, year: `${year}年` }[unit];
 };
 
-const axisArbitrary = fc
+const axisArbitrary = fastCheck
   .record({
-    startOffset: fc.integer({ min: 0, max: 1461 }),
-    dayCount: fc.oneof(fc.integer({ min: 1, max: 70 }), fc.integer({ min: 1, max: 731 })),
-    width: fc.integer({ min: 254, max: 600 }),
-    fontSize: fc.constantFrom(12, 15.6),
+    startOffset: fastCheck.integer({ min: 0, max: 1461 }),
+    dayCount: fastCheck.oneof(
+      fastCheck.integer({ min: 1, max: 70 }),
+      fastCheck.integer({ min: 1, max: 731 }),
+    ),
+    width: fastCheck.integer({ min: 254, max: 600 }),
+    fontSize: fastCheck.constantFrom(12, 15.6),
   })
   .map(({ startOffset, dayCount, width, fontSize }) => {
     const ticks = getDateTicks(
@@ -39,24 +42,27 @@ function listLabels(startDate: string, dayCount: number) {
 
 describe('getDateTicks', () => {
   it('never lets two labels collide', () => {
-    fc.assert(
-      fc.property(axisArbitrary, ({ boxes }) =>
+    fastCheck.assert(
+      fastCheck.property(axisArbitrary, ({ boxes }) =>
         boxes.every((box, index) => box.right < (boxes[index + 1]?.left ?? Infinity)),
       ),
     );
   });
 
   it('never clips a label', () => {
-    fc.assert(
-      fc.property(axisArbitrary, ({ boxes, width }) =>
+    fastCheck.assert(
+      fastCheck.property(axisArbitrary, ({ boxes, width }) =>
         boxes.every((box) => box.left >= 0 && box.right <= width + 1e-9),
       ),
     );
   });
 
   it('labels at least two days of any longer period', () => {
-    fc.assert(
-      fc.property(axisArbitrary, ({ boxes, dayCount }) => boxes.length >= Math.min(dayCount, 2)),
+    fastCheck.assert(
+      fastCheck.property(
+        axisArbitrary,
+        ({ boxes, dayCount }) => boxes.length >= Math.min(dayCount, 2),
+      ),
       { numRuns: 500 },
     );
   });

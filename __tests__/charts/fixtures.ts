@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 
 import type { BarLayer, LineLayer } from '@/components/charts/chartLayer';
 import { createPlotFrame } from '@/components/charts/geometry/plotFrame';
@@ -6,14 +6,14 @@ import { MONTH_DAYS } from '@/domain/calendar';
 import type { DailyColumn } from '@/domain/weather';
 
 /** 1 to 731 days of one-decimal values with gaps. */
-export function dailyValuesArbitrary(minimum: number, maximum: number) {
-  const valueArbitrary = fc
+export function createDailyValuesArbitrary(minimum: number, maximum: number) {
+  const valueArbitrary = fastCheck
     .integer({ min: minimum * 10, max: maximum * 10 })
     .map((tenths) => tenths / 10);
-  const dayArbitrary = fc.option(valueArbitrary, { freq: 4 });
-  return fc.oneof(
-    fc.array(dayArbitrary, { minLength: 1, maxLength: 10 }),
-    fc.array(dayArbitrary, { minLength: 1, maxLength: 731, size: 'max' }),
+  const dayArbitrary = fastCheck.option(valueArbitrary, { freq: 4 });
+  return fastCheck.oneof(
+    fastCheck.array(dayArbitrary, { minLength: 1, maxLength: 10 }),
+    fastCheck.array(dayArbitrary, { minLength: 1, maxLength: 731, size: 'max' }),
   );
 }
 
@@ -38,15 +38,15 @@ export function createFrame(dayCount: number, width = 326, fontSize = 12) {
 
 /** Normals of 10 °C (15 / 5), 2 mm and 6 h on every day. */
 export function createNormals(columns = {}) {
-  const fill = (value: number) => MONTH_DAYS.map(() => value);
+  const fillColumn = (value: number) => MONTH_DAYS.map(() => value);
   return {
     stationId: 'test',
     monthDay: MONTH_DAYS,
-    meanC: fill(10),
-    maxC: fill(15),
-    minC: fill(5),
-    precipMm: fill(2),
-    sunshineH: fill(6),
+    meanC: fillColumn(10),
+    maxC: fillColumn(15),
+    minC: fillColumn(5),
+    precipMm: fillColumn(2),
+    sunshineH: fillColumn(6),
     ...columns,
   };
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 
 import {
   createBandPath,
@@ -8,9 +8,9 @@ import {
   removeOverlappingPoints,
 } from '@/components/charts/geometry/paths';
 
-import { dailyValuesArbitrary } from './fixtures';
+import { createDailyValuesArbitrary } from './fixtures';
 
-fc.configureGlobal({ seed: 1 });
+fastCheck.configureGlobal({ seed: 1 });
 
 const identityScale = { x: (dayIndex: number) => dayIndex, y: (value: number) => value };
 
@@ -30,8 +30,8 @@ describe('line geometry', () => {
   });
 
   it('draws every value exactly once, as a vertex or as a dot', () => {
-    fc.assert(
-      fc.property(dailyValuesArbitrary(-40, 40), (values) => {
+    fastCheck.assert(
+      fastCheck.property(createDailyValuesArbitrary(-40, 40), (values) => {
         const segments = getSegments(values, identityScale);
         const vertexCount = createLinePath(segments).match(/[ML]/g)?.length ?? 0;
         expect(vertexCount + getIsolatedPoints(segments).length).toBe(

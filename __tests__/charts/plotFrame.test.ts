@@ -1,19 +1,23 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 
 import { createPlotScale, getDayIndexAt } from '@/components/charts/geometry/plotFrame';
 
 import { createFrame } from './fixtures';
 
-fc.configureGlobal({ seed: 1 });
+fastCheck.configureGlobal({ seed: 1 });
 
 describe('getDayIndexAt', () => {
   it('inverts the x scale', () => {
-    fc.assert(
-      fc.property(fc.integer({ min: 1, max: 731 }), fc.nat(), (dayCount, seed) => {
-        const frame = createFrame(dayCount);
-        const dayIndex = seed % dayCount;
-        return getDayIndexAt(frame, createPlotScale(frame).x(dayIndex)) === dayIndex;
-      }),
+    fastCheck.assert(
+      fastCheck.property(
+        fastCheck.integer({ min: 1, max: 731 }),
+        fastCheck.nat(),
+        (dayCount, seed) => {
+          const frame = createFrame(dayCount);
+          const dayIndex = seed % dayCount;
+          return getDayIndexAt(frame, createPlotScale(frame).x(dayIndex)) === dayIndex;
+        },
+      ),
     );
   });
 

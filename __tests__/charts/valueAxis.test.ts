@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 
 import {
   getValueDomain,
@@ -6,14 +6,14 @@ import {
   MAX_VALUE_TICK_COUNT,
 } from '@/components/charts/geometry/valueAxis';
 
-import { createBarLayer, createLineLayer, dailyValuesArbitrary } from './fixtures';
+import { createBarLayer, createLineLayer, createDailyValuesArbitrary } from './fixtures';
 
-fc.configureGlobal({ seed: 1 });
+fastCheck.configureGlobal({ seed: 1 });
 
 describe('getValueDomain', () => {
   it('contains every value', () => {
-    fc.assert(
-      fc.property(dailyValuesArbitrary(-45, 20_000), (values) => {
+    fastCheck.assert(
+      fastCheck.property(createDailyValuesArbitrary(-45, 20_000), (values) => {
         const [minimum, maximum] = getValueDomain([createLineLayer(values)]);
         return values.every((value) => value === null || (value > minimum && value < maximum));
       }),
@@ -21,9 +21,9 @@ describe('getValueDomain', () => {
   });
 
   it('starts at zero for bars', () => {
-    fc.assert(
-      fc.property(
-        dailyValuesArbitrary(0, 900),
+    fastCheck.assert(
+      fastCheck.property(
+        createDailyValuesArbitrary(0, 900),
         (values) => getValueDomain([createBarLayer(values)])[0] === 0,
       ),
     );
@@ -50,13 +50,13 @@ describe('getValueDomain', () => {
 });
 
 describe('getValueTicks', () => {
-  const domainArbitrary = fc
-    .oneof(dailyValuesArbitrary(-45, 45), dailyValuesArbitrary(-8_000, 30_000))
+  const domainArbitrary = fastCheck
+    .oneof(createDailyValuesArbitrary(-45, 45), createDailyValuesArbitrary(-8_000, 30_000))
     .map((values) => getValueDomain([createLineLayer(values)]));
 
   it('gives a few ticks for any series', () => {
-    fc.assert(
-      fc.property(domainArbitrary, (domain) => {
+    fastCheck.assert(
+      fastCheck.property(domainArbitrary, (domain) => {
         const tickCount = getValueTicks(domain).length;
         return tickCount >= 2 && tickCount <= MAX_VALUE_TICK_COUNT;
       }),
@@ -64,16 +64,16 @@ describe('getValueTicks', () => {
   });
 
   it('keeps every tick inside the domain', () => {
-    fc.assert(
-      fc.property(domainArbitrary, (domain) =>
+    fastCheck.assert(
+      fastCheck.property(domainArbitrary, (domain) =>
         getValueTicks(domain).every((tick) => tick >= domain[0] && tick <= domain[1]),
       ),
     );
   });
 
   it('steps by 1, 2 or 5 times a power of ten', () => {
-    fc.assert(
-      fc.property(domainArbitrary, (domain) => {
+    fastCheck.assert(
+      fastCheck.property(domainArbitrary, (domain) => {
         const [first = NaN, second = NaN] = getValueTicks(domain);
         return /^[125]0*$/.test(String(second - first));
       }),

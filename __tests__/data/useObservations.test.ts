@@ -2,7 +2,6 @@ import { act } from '@testing-library/react-native';
 
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
 import { useObservations } from '@/hooks/useObservations';
-import { REQUEST_TIMEOUT_MS } from '@/services/api/baseQuery';
 import { refreshWeather } from '@/services/weather/weatherApi';
 
 import { renderDataHook } from '../support/renderDataHook';
@@ -88,15 +87,22 @@ test('offline, a range that is only partly cached is not shown', async () => {
   expect(result.current.status).toBe('offline');
 });
 
-test('a request is still loading just before 15 s, and times out at 15 s', async () => {
-  const device = createTestDevice();
-  device.api.hangRoute(ROUTE);
-  const { result } = await renderObservations(device);
-  await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS - 1000));
-  expect(result.current.status).toBe('loading');
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-  await settle();
-  expect(result.current.error.code).toBe('timeout');
+describe('a request without an answer', () => {
+  async function renderAfterDelay(delayMs) {
+    const device = createTestDevice();
+    device.api.hangRoute(ROUTE);
+    const { result } = await renderObservations(device);
+    await act(() => jest.advanceTimersByTimeAsync(delayMs));
+    return result.current;
+  }
+
+  test('is still loading just before 15 s', async () => {
+    expect((await renderAfterDelay(14_000)).status).toBe('loading');
+  });
+
+  test('times out at 15 s', async () => {
+    expect((await renderAfterDelay(15_000)).error.code).toBe('timeout');
+  });
 });
 
 test('retry recovers from a server error', async () => {

@@ -12,23 +12,23 @@ import {
 
 const RUN_OPTIONS = { seed: 1, numRuns: 60 };
 
-const anyTenths = (min, max) =>
+const createTenthsArbitrary = (min, max) =>
   fastCheck.integer({ min: min * 10, max: max * 10 }).map((tenths) => tenths / 10);
-const anyWeather = fastCheck
-  .array(fastCheck.option(anyTenths(-10, 35)), { minLength: 60, maxLength: 60 })
+const weatherArbitrary = fastCheck
+  .array(fastCheck.option(createTenthsArbitrary(-10, 35)), { minLength: 60, maxLength: 60 })
   .map((means) => createWeather(means));
-const anyOptions = fastCheck.record({
-  baseC: fastCheck.option(anyTenths(0, 5)),
+const optionsArbitrary = fastCheck.record({
+  baseC: fastCheck.option(createTenthsArbitrary(0, 5)),
   baseMethod: fastCheck.constantFrom('threshold', 'subtract'),
-  upperCutoffC: fastCheck.option(anyTenths(20, 35)),
-  fieldOffsetC: anyTenths(-2, 2),
-  forecastOffsetC: anyTenths(-2, 2),
+  upperCutoffC: fastCheck.option(createTenthsArbitrary(20, 35)),
+  fieldOffsetC: createTenthsArbitrary(-2, 2),
+  forecastOffsetC: createTenthsArbitrary(-2, 2),
   referenceToday: fastCheck.nat(70).map((dayCount) => addDays('2026-04-01', dayCount)),
 });
 
 function assertForAnyRun(check) {
   fastCheck.assert(
-    fastCheck.property(anyWeather, anyOptions, anyTenths(1, 600), check),
+    fastCheck.property(weatherArbitrary, optionsArbitrary, createTenthsArbitrary(1, 600), check),
     RUN_OPTIONS,
   );
 }

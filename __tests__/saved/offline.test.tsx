@@ -4,13 +4,19 @@ import { screen } from '@testing-library/react-native';
 import { addDays } from '@/domain/calendar';
 
 import { createSimulation } from './fixtures';
-import { getCard, listCardNames, openDetail, renderAccount, renderTrial } from './savedApp';
+import {
+  getCard,
+  listCardNames,
+  openDetail,
+  renderAccount,
+  renderOffline,
+  renderTrial,
+} from './savedApp';
 
 const NEXT_MORNING = '2026-08-26T21:00:00Z';
 
 async function restartOffline(options) {
-  const app = await renderAccount();
-  await app.setOffline(true);
+  const app = await renderOffline();
   await app.restart(options);
   return app;
 }
@@ -45,8 +51,7 @@ describe('the next morning, offline', () => {
   });
 
   test('the detail screen keeps the end of a harvest window that has opened', async () => {
-    const app = await renderAccount([{ targetCD: 500, secondTargetCD: 1000 }]);
-    await app.setOffline(true);
+    const app = await renderOffline([{ targetCD: 500, secondTargetCD: 1000 }]);
     await app.restart({ now: NEXT_MORNING });
     await openDetail();
     expect(screen.getByTestId('result-hero')).toHaveTextContent(/23 Aug.*12 Sep/);
@@ -81,6 +86,15 @@ test('the next morning, the detail screen does not wait for requests that hang',
   await app.restart({ now: NEXT_MORNING });
   await openDetail();
   expect(screen.getByTestId('result-hero')).toHaveTextContent(/observed through 25 Aug/);
+});
+
+test.each([
+  ['an ordinary midnight', '2026-08-26T14:59:00Z', '2026-08-25'],
+  ['the end of the year', '2026-12-31T14:59:00Z', '2026-12-30'],
+])('at %s with the app open, the card adds the day that ended', async (_title, now, startDate) => {
+  const app = await renderAccount([{ startDate }], { now });
+  await app.advanceTime(60_000);
+  expect(getCard()).toHaveTextContent(/\D50 \/ 1,000/);
 });
 
 describe('without cached weather', () => {

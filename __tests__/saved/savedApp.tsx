@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
+import { updateSimulation } from '@/store/savedSimulations/editThunks';
 import { trialSimulationChanged } from '@/store/savedSimulations/slice';
 import { endSession, startSession } from '@/store/sessionThunks';
 
@@ -9,6 +10,8 @@ import { press, renderApp, settle } from '../support/renderApp';
 import { createChange, createSimulation, setConstantWeather } from './fixtures';
 
 export const EMAIL = TEST_EMAILS.all;
+export const PATCH_ROUTE = 'PATCH /simulations/{id}';
+export const PLOT_B = { id: 'plot-b', name: 'Plot B' };
 
 /** Home of a signed-in account that holds `simulations`, with constant weather. */
 export function renderAccount(simulations = [{}], { arrange, email = EMAIL, ...options } = {}) {
@@ -22,6 +25,12 @@ export function renderAccount(simulations = [{}], { arrange, email = EMAIL, ...o
     },
     ...options,
   });
+}
+
+export async function renderOffline(simulations) {
+  const app = await renderAccount(simulations);
+  await app.setOffline(true);
+  return app;
 }
 
 /** Home of a trial visitor whose phone holds `simulations`. */
@@ -104,4 +113,12 @@ export function listWrites(app) {
   return app.api
     .getRequests()
     .filter(({ route }) => /^(POST|PATCH|DELETE) \/simulations/.test(route));
+}
+
+export function listServerNames(app) {
+  return app.api.listSimulations(EMAIL).map(({ name }) => name);
+}
+
+export function renameSimulation(app, name, id = 'plot-a') {
+  return dispatchAndSettle(app, updateSimulation(id, { name }));
 }

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { TEST_EMAILS } from '@/dev/fakeApi';
-import { MAX_NAME_LENGTH } from '@/domain/savedSimulation';
 import { deleteSimulation, updateSimulation } from '@/store/savedSimulations/editThunks';
 import { selectUnsentChangeCount } from '@/store/savedSimulations/selectors';
 import { simulationSyncRequested } from '@/store/savedSimulations/slice';
@@ -13,30 +12,20 @@ import {
   EMAIL,
   getCard,
   listCardNames,
+  listServerNames,
   listWrites,
   openDetail,
+  PATCH_ROUTE,
+  PLOT_B,
   renameFromHome,
+  renameSimulation,
   renderAccount,
+  renderOffline,
   renderTrial,
   saveNewSimulation,
   signIn,
   signOut,
 } from './savedApp';
-
-const PATCH_ROUTE = 'PATCH /simulations/{id}';
-const INVALID_NAME = 'x'.repeat(MAX_NAME_LENGTH + 1);
-const PLOT_B = { id: 'plot-b', name: 'Plot B' };
-
-const renameSimulation = (app, name, id = 'plot-a') =>
-  dispatchAndSettle(app, updateSimulation(id, { name }));
-const listServerNames = (app, email = EMAIL) =>
-  app.api.listSimulations(email).map(({ name }) => name);
-
-async function renderOffline(simulations) {
-  const app = await renderAccount(simulations);
-  await app.setOffline(true);
-  return app;
-}
 
 describe('changes made offline', () => {
   test('show at once, marked as unsent', async () => {
@@ -104,71 +93,6 @@ test('a list that was requested before a rename does not undo it', async () => {
   app.api.restoreRoute('GET /simulations');
   await settle();
   expect(listCardNames()).toEqual(['East paddy']);
-});
-
-describe('a change that the server refuses', () => {
-  async function refuseSave() {
-    const app = await renderAccount([PLOT_B]);
-    app.api.failRoute('POST /simulations', { status: 409, code: 'simulation_limit_reached' });
-    await saveNewSimulation('Plot A');
-    return app;
-  }
-
-  test('stays on the phone with the reason', async () => {
-    await refuseSave();
-    expect(getCard()).toHaveTextContent(/Not sent yet/);
-    expect(screen.getByText(/holds as many simulations as it can/)).toBeOnTheScreen();
-  });
-
-  test('does not hold up other simulations', async () => {
-    const app = await refuseSave();
-    await renameSimulation(app, 'East paddy', 'plot-b');
-    expect(listServerNames(app)).toEqual(['East paddy']);
-  });
-
-  test('is accepted once the user has corrected the new simulation', async () => {
-    const app = await renderTrial([{ name: INVALID_NAME }]);
-    await signIn(app, EMAIL);
-    await press('Upload');
-    await renameSimulation(app, 'East paddy');
-    expect(listServerNames(app)).toEqual(['East paddy']);
-  });
-
-  test('is accepted once the user has corrected the edit', async () => {
-    const app = await renderAccount();
-    await dispatchAndSettle(app, updateSimulation('plot-a', { name: INVALID_NAME, baseC: 10 }));
-    await renameSimulation(app, 'East paddy');
-    expect(app.api.listSimulations(EMAIL)).toMatchObject([{ name: 'East paddy', baseC: 10 }]);
-  });
-
-  test('keeps the edits of a save whose first response was lost', async () => {
-    const app = await renderAccount([], {
-      arrange: ({ api }) => api.loseResponses('POST /simulations'),
-    });
-    await saveNewSimulation('Plot A');
-    app.api.failRoute('POST /simulations', { status: 400 });
-    await renameSimulation(app, 'East paddy', app.api.listSimulations(EMAIL)[0].id);
-    app.api.restoreRoute('POST /simulations');
-    await dispatchAndSettle(app, simulationSyncRequested());
-    expect(listServerNames(app)).toEqual(['East paddy']);
-  });
-
-  test('with an unknown code does not hold up other simulations', async () => {
-    const app = await renderAccount([PLOT_B]);
-    app.api.failRoute('POST /simulations', { status: 400, code: 'unknown_code' });
-    await saveNewSimulation('Plot A');
-    await renameSimulation(app, 'East paddy', 'plot-b');
-    expect(listServerNames(app)).toEqual(['East paddy']);
-  });
-});
-
-test('a rate limit stops the run at the first change', async () => {
-  const app = await renderOffline([{}, PLOT_B]);
-  await renameSimulation(app, 'First');
-  await renameSimulation(app, 'Second', 'plot-b');
-  app.api.failRoute(PATCH_ROUTE, { status: 429, code: 'rate_limited' });
-  await app.setOffline(false);
-  expect(listWrites(app)).toHaveLength(1);
 });
 
 describe('with another phone', () => {
@@ -245,6 +169,18 @@ describe('after sign-out', () => {
     await signOut(app);
     await app.restart();
     expect(JSON.stringify(app.store.getState())).not.toContain('plot-a');
+  });
+
+  test('a save that is confirmed late is not shown to the next account', async () => {
+    const app = await renderAccount([], {
+      arrange: ({ api }) => api.hangRoute('POST /simulations'),
+    });
+    await saveNewSimulation('Plot A');
+    await signOut(app);
+    await signIn(app, TEST_EMAILS.tokyo);
+    app.api.restoreRoute('POST /simulations');
+    await settle();
+    expect(screen.getByText('No saved simulations yet')).toBeOnTheScreen();
   });
 
   test('a list that arrives late is not shown to the next account', async () => {

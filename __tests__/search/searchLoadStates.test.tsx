@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { STATION_IDS } from '@/dev/fakeApi';
+import { REQUEST_TIMEOUT_MS } from '@/services/api/baseQuery';
 import { stationChosen } from '@/store/stationSlice';
 
 import { press, settle } from '../support/renderApp';
 import { fetchRange, openSearch, openSearchAt } from './openSearch';
 
 const OBSERVATIONS_ROUTE = 'GET /observations';
-const REQUEST_TIMEOUT_MS = 15_000;
 
 /** A year that Home has not loaded. */
 const fetchPastYear = () => fetchRange('2023-07-01', '2023-07-10');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 
 import { addDays } from '@/domain/calendar';
 import {
@@ -8,10 +8,10 @@ import {
   validateSearchRange,
 } from '@/domain/searchRange';
 
-fc.configureGlobal({ seed: 1 });
+fastCheck.configureGlobal({ seed: 1 });
 
 const BOUNDS = { startDate: '2010-01-01', endDate: '2026-08-25' };
-const dateArbitrary = fc
+const dateArbitrary = fastCheck
   .integer({ min: 0, max: 1461 })
   .map((offset) => addDays('2024-01-01', offset));
 
@@ -63,11 +63,15 @@ describe('getDefaultSearchRange', () => {
   });
 
   it('is valid for any station on any day', () => {
-    fc.assert(
-      fc.property(fc.option(dateArbitrary), dateArbitrary, (firstObservationDate, today) => {
-        const bounds = getSearchBounds(firstObservationDate, today);
-        return validateSearchRange(getDefaultSearchRange(bounds), bounds) === null;
-      }),
+    fastCheck.assert(
+      fastCheck.property(
+        fastCheck.option(dateArbitrary),
+        dateArbitrary,
+        (firstObservationDate, today) => {
+          const bounds = getSearchBounds(firstObservationDate, today);
+          return validateSearchRange(getDefaultSearchRange(bounds), bounds) === null;
+        },
+      ),
     );
   });
 });
