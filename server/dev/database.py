@@ -20,7 +20,7 @@ ALEMBIC_CONFIG_PATH = Path(__file__).parents[1] / "alembic.ini"
 
 
 def load_database_settings() -> DatabaseSettings:
-    database_url = os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+    database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
     return DatabaseSettings(database_url=SecretStr(database_url))
 
 
@@ -33,9 +33,15 @@ def create_database_if_missing(settings: DatabaseSettings) -> None:
 
 
 def drop_database(settings: DatabaseSettings) -> None:
-    name = sql.Identifier(str(settings.sqlalchemy_url.database))
+    name = str(settings.sqlalchemy_url.database)
     with _connect_to_server(settings) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        # WITH (FORCE) fails for a role that is no superuser while autovacuum runs in the database.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND backend_type = 'client backend'",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
 
 
 @contextmanager

@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_camel
 
 from minoribi.accounts.router import router as accounts_router
 from minoribi.api.body_limit import BodyLimitMiddleware
+from minoribi.api.cache_control import NoStoreMiddleware
 from minoribi.api.connection_pools import ConnectionLimiter, ReadPool
 from minoribi.api.dependencies import AppContext
 from minoribi.api.error_handlers import register_error_handlers
@@ -66,6 +67,7 @@ def create_app(
     )
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     app.add_middleware(RequestLogMiddleware)
     return app

@@ -12,5 +12,5 @@ def get_system_time() -> datetime:
     return datetime.now(UTC)
 
 
-def to_japan_date(moment: datetime) -> date:
-    return moment.astimezone(JAPAN_TIME_ZONE).date()
+def to_japan_date(timestamp: datetime) -> date:
+    return timestamp.astimezone(JAPAN_TIME_ZONE).date()

@@ -4,9 +4,10 @@ from contextlib import contextmanager
 from typing import Any
 
 from pydantic import Field, SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import URL, Engine, make_url
 from sqlmodel import Session, create_engine
+
+from minoribi.environment import EnvironmentSettings
 
 POSTGRESQL_URL_PATTERN = re.compile(r"postgres(ql)?(\+psycopg)?://")
 CONNECT_TIMEOUT_SECONDS = 5
@@ -20,9 +21,7 @@ CONNECTION_OPTIONS: dict[str, Any] = {
 }
 
 
-class DatabaseSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
-
+class DatabaseSettings(EnvironmentSettings):
     database_url: SecretStr
     database_pool_size: int = Field(default=10, ge=1, le=30)
 

@@ -60,12 +60,13 @@ class ValidationFailedError(UnprocessableError):
 class RateLimitedError(ApiError):
     status_code = 429
 
-    def __init__(self, retry_after_seconds: int) -> None:
+    def __init__(self, code: str, retry_after_seconds: int) -> None:
         super().__init__(
-            "rate_limited",
+            code,
             f"Rate limit exceeded; retry after {retry_after_seconds} seconds",
             headers={"Retry-After": str(retry_after_seconds)},
         )
+        self.retry_after_seconds = retry_after_seconds
 
 
 class ServiceUnavailableError(ApiError):

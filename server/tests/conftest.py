@@ -4,16 +4,21 @@ import hypothesis
 import pytest
 from fastapi.testclient import TestClient
 from sqlmodel import Session
+from typer.testing import CliRunner
 
 from dev.database import create_temporary_database, migrate_database
 from dev.settings import create_development_settings
 from dev.store_verifier import create_fake_store_verifiers
 from minoribi.app import create_app
+from minoribi.cli import cli
 from minoribi.database import create_database_engine
 from minoribi.jobs.job import JobContext
 from minoribi.metadata import metadata
+from tests.support.accounts import add_user, create_auth_headers
 from tests.support.fakes import FakeClock, RecordingJobQueue, RecordingMailer
 from tests.support.weather import add_station
+
+pytest_plugins = ["tests.support.store_fixtures", "tests.support.worker_fixtures"]
 
 hypothesis.settings.register_profile(
     "deterministic",
@@ -103,3 +108,22 @@ def stations(session):
         add_station(session, "tokyo", 13),
         add_station(session, "osaka", 27),
     ]
+
+
+@pytest.fixture
+def user(session):
+    return add_user(session)
+
+
+@pytest.fixture
+def auth_headers(session, settings, user):
+    return create_auth_headers(session, settings, user)
+
+
+@pytest.fixture
+def invoke_cli(database_settings):
+    def invoke_cli(*arguments):
+        environment = {"DATABASE_URL": database_settings.libpq_url, "COLUMNS": "200"}
+        return CliRunner().invoke(cli, list(map(str, arguments)), env=environment)
+
+    return invoke_cli

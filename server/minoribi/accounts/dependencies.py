@@ -55,11 +55,17 @@ def get_optional_user(
     return load_session_user(session, decode_session_id(token, context.settings.accounts), now)
 
 
-async def get_account_service(
-    request: Request, context: Context, session: DatabaseSession, now: RequestTime
-) -> AccountService:
+async def get_request_network(request: Request) -> str:
     # Uvicorn takes the client from X-Forwarded-For only if the peer is in FORWARDED_ALLOW_IPS.
-    client_network = get_client_network(request.client.host if request.client else "")
+    return get_client_network(request.client.host if request.client else "")
+
+
+ClientNetwork = Annotated[str, Depends(get_request_network)]
+
+
+async def get_account_service(
+    client_network: ClientNetwork, context: Context, session: DatabaseSession, now: RequestTime
+) -> AccountService:
     return AccountService(session, context.settings.accounts, client_network, now)
 
 

@@ -21,7 +21,7 @@ LINK_PATHS = {
 
 
 def create_link_token(session: Session, user_id: UUID, purpose: LinkPurpose, now: datetime) -> str:
-    """Earlier tokens stay valid, so that a stranger's request cannot void the owner's link."""
+    """Earlier tokens stay valid, so that a third party's request cannot revoke the owner's link."""
     token = secrets.token_urlsafe(32)
     session.add(
         LinkToken(
@@ -37,11 +37,11 @@ def create_link_token(session: Session, user_id: UUID, purpose: LinkPurpose, now
 def find_link_user(
     session: Session, token: str, purpose: LinkPurpose, now: datetime
 ) -> User | None:
-    """Return the user of a valid token without spending it."""
+    """Return the user of a valid token without consuming it."""
     return session.exec(_select_link_user(token, purpose, now)).first()
 
 
-def spend_link_token(
+def consume_link_token(
     session: Session, token: str, purpose: LinkPurpose, now: datetime
 ) -> User | None:
     """Return the user of a valid token, and delete all of the user's tokens for `purpose`."""

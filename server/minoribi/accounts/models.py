@@ -2,8 +2,9 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum
 from sqlmodel import Field, SQLModel
+
+from minoribi.column_types import create_enum_type
 
 
 class Language(StrEnum):
@@ -16,16 +17,6 @@ class LinkPurpose(StrEnum):
     PASSWORD_RESET = "password_reset"
 
 
-def create_enum_type(enum_class: type[StrEnum]) -> Enum:
-    """Store the values as text, so that a new member needs no migration."""
-    return Enum(
-        enum_class,
-        native_enum=False,
-        length=32,
-        values_callable=lambda members: [member.value for member in members],
-    )
-
-
 class User(SQLModel, table=True):
     __tablename__ = "user_profile"
 
@@ -34,8 +25,8 @@ class User(SQLModel, table=True):
     password_hash: str = Field(repr=False)
     language: Language = Field(default=Language.JAPANESE, sa_type=create_enum_type(Language))
     last_station_id: str | None = None
-    email_confirmed_at: datetime | None = Field(default=None, sa_type=DateTime(timezone=True))
-    created_at: datetime = Field(sa_type=DateTime(timezone=True))
+    email_confirmed_at: datetime | None = None
+    created_at: datetime
 
 
 class UserSession(SQLModel, table=True):
@@ -45,7 +36,7 @@ class UserSession(SQLModel, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="user_profile.id", ondelete="CASCADE", index=True)
-    expires_at: datetime = Field(sa_type=DateTime(timezone=True))
+    expires_at: datetime
 
 
 class LinkToken(SQLModel, table=True):
@@ -56,7 +47,7 @@ class LinkToken(SQLModel, table=True):
     token_hash: str = Field(primary_key=True)
     user_id: UUID = Field(foreign_key="user_profile.id", ondelete="CASCADE", index=True)
     purpose: LinkPurpose = Field(sa_type=create_enum_type(LinkPurpose))
-    expires_at: datetime = Field(sa_type=DateTime(timezone=True))
+    expires_at: datetime
 
 
 class RateLimitCounter(SQLModel, table=True):
@@ -64,4 +55,14 @@ class RateLimitCounter(SQLModel, table=True):
 
     key_hash: str = Field(primary_key=True)
     attempt_count: int
-    expires_at: datetime = Field(sa_type=DateTime(timezone=True))
+    expires_at: datetime
+
+
+class SignInExemption(SQLModel, table=True):
+    """A network from which the user can sign in while others' failures restrict the account."""
+
+    __tablename__ = "sign_in_exemption"
+
+    user_id: UUID = Field(primary_key=True, foreign_key="user_profile.id", ondelete="CASCADE")
+    network_hash: str = Field(primary_key=True)
+    expires_at: datetime

@@ -21,6 +21,7 @@ class RateLimit:
     name: str
     max_attempt_count: int
     window: timedelta
+    error_code: str = "rate_limited"
 
 
 def get_client_network(client_host: str) -> str:
@@ -36,6 +37,12 @@ def get_client_network(client_host: str) -> str:
     return str(ip_network((address.packed, IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False))
 
 
+def hash_key(secret_key: SecretStr, *parts: str) -> str:
+    """Return a key that is safe to store: it reveals no e-mail or IP address among `parts`."""
+    message = "\n".join(parts).encode()
+    return hmac.digest(secret_key.get_secret_value().encode(), message, "sha256").hex()
+
+
 @dataclass(frozen=True)
 class RateLimiter:
     session: Session
@@ -43,7 +50,7 @@ class RateLimiter:
     now: datetime
 
     def count_attempt(self, limit: RateLimit, *subjects: str) -> None:
-        """Raise RateLimitedError if `subjects` have used up `limit` in the current window."""
+        """Raise RateLimitedError if `subjects` have exhausted `limit` in the current window."""
         window_end = self.now + limit.window
         is_expired = col(RateLimitCounter.expires_at) <= self.now
         attempt_count, expires_at = self.session.exec(
@@ -63,9 +70,10 @@ class RateLimiter:
             .returning(col(RateLimitCounter.attempt_count), col(RateLimitCounter.expires_at))
         ).one()
         if attempt_count > limit.max_attempt_count:
-            raise RateLimitedError(math.ceil((expires_at - self.now).total_seconds()))
+            retry_after_seconds = math.ceil((expires_at - self.now).total_seconds())
+            raise RateLimitedError(limit.error_code, retry_after_seconds)
 
-    def refund_attempt(self, limit: RateLimit, *subjects: str) -> None:
+    def decrement_attempt_count(self, limit: RateLimit, *subjects: str) -> None:
         self.session.exec(
             update(RateLimitCounter)
             .where(col(RateLimitCounter.key_hash) == self._hash_key(limit, subjects))
@@ -73,6 +81,4 @@ class RateLimiter:
         )
 
     def _hash_key(self, limit: RateLimit, subjects: tuple[str, ...]) -> str:
-        """The table holds no e-mail or IP address, so it reveals nothing of a deleted account."""
-        key = "\n".join([limit.name, *subjects]).encode()
-        return hmac.digest(self.secret_key.get_secret_value().encode(), key, "sha256").hex()
+        return hash_key(self.secret_key, limit.name, *subjects)

@@ -28,7 +28,7 @@ def sign_up(
 
 @router.post("/auth/signin")
 def sign_in(body: SignInRequest, accounts: Accounts) -> AuthSession:
-    """Errors: `invalid_credentials`, `rate_limited`."""
+    """Errors: `invalid_credentials`, `rate_limited`, `sign_in_restricted`."""
     return accounts.sign_in(body)
 
 

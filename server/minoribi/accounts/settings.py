@@ -1,10 +1,9 @@
 from pydantic import Field, SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from minoribi.environment import EnvironmentSettings
 
 
-class AccountSettings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
-
+class AccountSettings(EnvironmentSettings):
     # RFC 7518 requires an HS256 key of at least 256 bits.
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(pattern=r"^https?://[^\s?#]+$")

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlmodel import Session, select
 
 from minoribi.accounts.models import User
@@ -11,3 +13,9 @@ def find_user_by_email(session: Session, email: str) -> User | None:
     except ValueError:
         return None
     return session.exec(select(User).where(User.email == normalized_email)).first()
+
+
+def lock_user(session: Session, user_id: UUID) -> bool:
+    """Serialize changes to a user's data until commit. Return False if the user does not exist."""
+    statement = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
+    return session.exec(statement).first() is not None

@@ -33,7 +33,9 @@ def build_error_response(
     field_errors: Sequence[FieldError] = (),
     headers: Mapping[str, str] | None = None,
 ) -> JSONResponse:
-    body = ErrorBody(code=code, message=_escape(message), field_errors=list(field_errors) or None)
+    body = ErrorBody(
+        code=code, message=_escape_text(message), field_errors=list(field_errors) or None
+    )
     return JSONResponse(body.model_dump(exclude_none=True), status_code, headers)
 
 
@@ -42,9 +44,9 @@ def convert_validation_errors(errors: Sequence[Mapping[str, object]]) -> Validat
     return ValidationFailedError(
         *(
             FieldError(
-                field=_escape(_format_location(error["loc"])),
+                field=_escape_text(_format_location(error["loc"])),
                 code=str(error["type"]),
-                message=_escape(str(error["msg"])),
+                message=_escape_text(str(error["msg"])),
             )
             for error in errors[:MAX_FIELD_ERROR_COUNT]
         )
@@ -58,7 +60,7 @@ def _format_location(location: object) -> str:
     return ".".join(map(str, path)) if path and isinstance(path[0], str) else str(source)
 
 
-def _escape(text: str) -> str:
+def _escape_text(text: str) -> str:
     """Escape NUL and lone surrogates, which a message may quote from the request."""
     return text.encode(errors="backslashreplace").decode().replace("\x00", "\\x00")
 

@@ -18,6 +18,7 @@ from appstoreserverlibrary.models.Status import Status
 from appstoreserverlibrary.signed_data_verifier import SignedDataVerifier, VerificationException
 
 from minoribi.billing.errors import InvalidReceiptError, StoreUnavailableError
+from minoribi.billing.request_limiter import StoreRequestLimiter
 from minoribi.billing.stores import (
     Store,
     StoreVerifier,
@@ -60,13 +61,16 @@ class AppStoreVerifier(StoreVerifier):
             )
             for environment in ACCEPTED_ENVIRONMENTS
         }
+        self._request_limiter = StoreRequestLimiter()
 
     def verify_receipt(self, receipt: str) -> SubscriptionState:
-        transaction = self._decode(SignedDataVerifier.verify_and_decode_signed_transaction, receipt)
+        transaction = self._decode_signed_data(
+            SignedDataVerifier.verify_and_decode_signed_transaction, receipt
+        )
         validate_product_id(transaction.productId)
         if transaction.originalTransactionId is None:
             raise InvalidReceiptError("The transaction has no originalTransactionId")
-        subscription, latest_transaction = self._fetch_latest(
+        subscription, latest_transaction = self._fetch_latest_state(
             transaction.originalTransactionId,
             is_sandbox=transaction.environment is Environment.SANDBOX,
         )
@@ -76,16 +80,18 @@ class AppStoreVerifier(StoreVerifier):
         return subscription
 
     def fetch_subscription(self, receipt_ref: str, *, is_sandbox: bool) -> SubscriptionState:
-        subscription, _ = self._fetch_latest(receipt_ref, is_sandbox=is_sandbox)
+        subscription, _ = self._fetch_latest_state(receipt_ref, is_sandbox=is_sandbox)
         return subscription
 
     def verify_notification(self, signed_payload: str) -> SubscriptionState | None:
-        data = self._decode(SignedDataVerifier.verify_and_decode_notification, signed_payload).data
+        data = self._decode_signed_data(
+            SignedDataVerifier.verify_and_decode_notification, signed_payload
+        ).data
         if data is None or data.signedTransactionInfo is None:
             return None
         return self.verify_receipt(data.signedTransactionInfo)
 
-    def _decode(
+    def _decode_signed_data(
         self, decode: Callable[[SignedDataVerifier, str], Payload], signed_data: str
     ) -> Payload:
         failures = []
@@ -97,17 +103,17 @@ class AppStoreVerifier(StoreVerifier):
         reasons = ", ".join(dict.fromkeys(failures))
         raise InvalidReceiptError(f"The App Store's signed data was rejected: {reasons}")
 
-    def _fetch_latest(
+    def _fetch_latest_state(
         self, receipt_ref: str, *, is_sandbox: bool
     ) -> tuple[SubscriptionState, JWSTransactionDecodedPayload]:
         item = self._fetch_status(receipt_ref, is_sandbox=is_sandbox)
-        transaction = self._decode(
+        transaction = self._decode_signed_data(
             SignedDataVerifier.verify_and_decode_signed_transaction,
             item.signedTransactionInfo or "",
         )
         expiry_ms = transaction.expiresDate
         if item.status is Status.BILLING_GRACE_PERIOD:
-            expiry_ms = self._decode(
+            expiry_ms = self._decode_signed_data(
                 SignedDataVerifier.verify_and_decode_renewal_info, item.signedRenewalInfo or ""
             ).gracePeriodExpiresDate
         if expiry_ms is None:
@@ -127,7 +133,8 @@ class AppStoreVerifier(StoreVerifier):
     def _fetch_status(self, receipt_ref: str, *, is_sandbox: bool) -> LastTransactionsItem:
         client = self._api_clients[Environment.SANDBOX if is_sandbox else Environment.PRODUCTION]
         try:
-            response = client.get_all_subscription_statuses(receipt_ref)
+            with self._request_limiter.reserve_request():
+                response = client.get_all_subscription_statuses(receipt_ref)
         except APIException as error:
             # Apple signed this id, so a 404 too is temporary.
             raise StoreUnavailableError(

@@ -5,10 +5,10 @@ import typer
 
 from minoribi.accounts.users import find_user_by_email
 from minoribi.billing.products import Scope
-from minoribi.billing.schemas import PREFECTURE_COUNT
 from minoribi.billing.service import grant_entitlement
 from minoribi.clock import JAPAN_TIME_ZONE
 from minoribi.database import open_command_engine, open_session
+from minoribi.weather.constants import PREFECTURE_COUNT
 
 DATE_FORMATS = ["%Y-%m-%d", "%Y-%m-%dT%H:%M:%S%z"]
 YEAR_RANGE = range(1970, 2201)

@@ -10,6 +10,7 @@ from google.oauth2.service_account import Credentials
 from pydantic import AliasPath, AwareDatetime, BaseModel, Field, ValidationError
 
 from minoribi.billing.errors import InvalidReceiptError, PurchasePendingError, StoreUnavailableError
+from minoribi.billing.request_limiter import StoreRequestLimiter
 from minoribi.billing.stores import (
     Store,
     StoreVerifier,
@@ -69,6 +70,7 @@ class GooglePlayVerifier(StoreVerifier):
         self._credentials = Credentials.from_service_account_info(  # type: ignore[no-untyped-call]
             service_account_key, scopes=[OAUTH_SCOPE]
         )
+        self._request_limiter = StoreRequestLimiter()
 
     def verify_receipt(self, receipt: str) -> SubscriptionState:
         if not PURCHASE_TOKEN_PATTERN.fullmatch(receipt):
@@ -95,7 +97,10 @@ class GooglePlayVerifier(StoreVerifier):
     ) -> requests.Response:
         try:
             # A session per request, because sessions are not thread-safe.
-            with AuthorizedSession(self._credentials) as session:  # type: ignore[no-untyped-call]
+            with (
+                self._request_limiter.reserve_request(),
+                AuthorizedSession(self._credentials) as session,  # type: ignore[no-untyped-call]
+            ):
                 response: requests.Response = session.request(  # type: ignore[no-untyped-call]
                     method,
                     f"{self._purchases_url}/{path}",

@@ -2,11 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, DateTime, Integer
+from sqlalchemy import ARRAY, Integer
 from sqlmodel import Field, SQLModel
 
-from minoribi.accounts.models import create_enum_type
 from minoribi.billing.products import Scope
+from minoribi.column_types import create_enum_type
 
 
 class EntitlementSource(StrEnum):
@@ -32,9 +32,9 @@ class EntitlementRecord(SQLModel, table=True):
     user_id: UUID = Field(foreign_key="user_profile.id", ondelete="CASCADE", index=True)
     scope: Scope = Field(sa_type=create_enum_type(Scope))
     prefecture_codes: list[int] = Field(sa_type=ARRAY(Integer))
-    expires_at: datetime = Field(sa_type=DateTime(timezone=True))
+    expires_at: datetime
     # When the store was asked for this state; None for a grant.
-    checked_at: datetime | None = Field(default=None, sa_type=DateTime(timezone=True))
+    checked_at: datetime | None = None
     is_revoked: bool = False
     is_sandbox: bool = False
     # Superseded by a newer purchase, which ends it for good.
@@ -52,4 +52,4 @@ class PrefectureChoiceRecord(SQLModel, table=True):
     user_id: UUID = Field(primary_key=True, foreign_key="user_profile.id", ondelete="CASCADE")
     prefecture_code: int
     # The end of the paid period in which the prefecture was last changed.
-    locked_until: datetime | None = Field(default=None, sa_type=DateTime(timezone=True))
+    locked_until: datetime | None = None

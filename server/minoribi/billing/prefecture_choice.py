@@ -1,14 +1,15 @@
 """The prefecture that a user's prefecture subscription opens. The stores do not know it."""
 
-from datetime import UTC, datetime
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import Session
 
+from minoribi.accounts.users import lock_user
 from minoribi.billing.models import EntitlementRecord, EntitlementSource, PrefectureChoiceRecord
 from minoribi.billing.products import Scope
 from minoribi.billing.schemas import PrefectureChoice
-from minoribi.billing.service import filter_active, list_entitlement_records, lock_user
+from minoribi.billing.service import filter_active_records, list_entitlement_records
 from minoribi.errors import ConflictError
 from minoribi.realtime.publish import publish_entitlement_change
 
@@ -18,7 +19,7 @@ def list_prefecture_subscriptions(
 ) -> list[EntitlementRecord]:
     return [
         record
-        for record in filter_active(list_entitlement_records(session, user_id), now)
+        for record in filter_active_records(list_entitlement_records(session, user_id), now)
         if record.scope is Scope.PREFECTURE and record.source is not EntitlementSource.GRANT
     ]
 
@@ -27,12 +28,13 @@ def read_prefecture_choice(session: Session, user_id: UUID, now: datetime) -> Pr
     choice = session.get(PrefectureChoiceRecord, user_id)
     if choice is None:
         return PrefectureChoice(prefecture_code=None, locked_until=None)
-    locked_until = choice.locked_until
     # A refund ends the paid period early, and the lock with it.
-    if locked_until and now < locked_until and list_prefecture_subscriptions(session, user_id, now):
-        locked_until = locked_until.astimezone(UTC)
-    else:
-        locked_until = None
+    is_locked = (
+        choice.locked_until is not None
+        and now < choice.locked_until
+        and list_prefecture_subscriptions(session, user_id, now)
+    )
+    locked_until = choice.locked_until if is_locked else None
     return PrefectureChoice(prefecture_code=choice.prefecture_code, locked_until=locked_until)
 
 

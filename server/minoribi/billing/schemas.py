@@ -6,8 +6,8 @@ from minoribi.billing.models import EntitlementSource, EntitlementStatus
 from minoribi.billing.products import Scope
 from minoribi.billing.stores import Store
 from minoribi.schemas import ApiSchema
+from minoribi.weather.constants import PREFECTURE_COUNT
 
-PREFECTURE_COUNT = 47
 # An App Store transaction with its certificate chain takes about 6,000 characters.
 MAX_RECEIPT_LENGTH = 16_000
 

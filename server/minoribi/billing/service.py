@@ -1,12 +1,12 @@
 """The effective entitlement, derived from a user's subscriptions and grant."""
 
 from collections.abc import Iterable, Sequence
-from datetime import UTC, datetime
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import Session, select
 
-from minoribi.accounts.models import User
+from minoribi.accounts.users import lock_user
 from minoribi.billing.models import EntitlementRecord, EntitlementSource, EntitlementStatus
 from minoribi.billing.products import Scope
 from minoribi.billing.schemas import Entitlement, StoreSubscription
@@ -14,17 +14,13 @@ from minoribi.billing.stores import Store
 from minoribi.realtime.publish import publish_entitlement_change
 
 
-def lock_user(session: Session, user_id: UUID) -> bool:
-    """Serialize changes to a user's plan until commit. Return False if the user does not exist."""
-    statement = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    return session.exec(statement).first() is not None
-
-
 def list_entitlement_records(session: Session, user_id: UUID) -> Sequence[EntitlementRecord]:
     return session.exec(select(EntitlementRecord).where(EntitlementRecord.user_id == user_id)).all()
 
 
-def filter_active(records: Iterable[EntitlementRecord], now: datetime) -> list[EntitlementRecord]:
+def filter_active_records(
+    records: Iterable[EntitlementRecord], now: datetime
+) -> list[EntitlementRecord]:
     return [record for record in records if record.get_status(now) is EntitlementStatus.ACTIVE]
 
 
@@ -35,7 +31,7 @@ def get_effective_entitlement(session: Session, user_id: UUID, now: datetime) ->
         return None
     # The widest scope first, then the latest expiry.
     active_records = sorted(
-        filter_active(records, now),
+        filter_active_records(records, now),
         key=lambda record: (record.scope is Scope.ALL, record.expires_at),
         reverse=True,
     )
@@ -51,7 +47,7 @@ def get_effective_entitlement(session: Session, user_id: UUID, now: datetime) ->
         scope=primary_record.scope,
         prefecture_codes=[] if primary_record.scope is Scope.ALL else sorted(prefecture_codes),
         status=primary_record.get_status(now),
-        expires_at=primary_record.expires_at.astimezone(UTC),
+        expires_at=primary_record.expires_at,
         source=primary_record.source,
         subscription=next(subscriptions, None),
     )

@@ -1,10 +1,11 @@
 from typing import Self
 
 from pydantic import FilePath, model_validator
-from pydantic_settings import BaseSettings
+
+from minoribi.environment import EnvironmentSettings
 
 
-class BillingSettings(BaseSettings):
+class BillingSettings(EnvironmentSettings):
     """A store is enabled by giving all of its settings, and disabled by giving none."""
 
     apple_bundle_id: str | None = None

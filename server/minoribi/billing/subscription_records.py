@@ -5,13 +5,13 @@ from uuid import UUID
 
 from sqlmodel import Session, func, select
 
+from minoribi.accounts.users import lock_user
 from minoribi.billing.models import (
     EntitlementRecord,
     EntitlementSource,
     PrefectureChoiceRecord,
 )
 from minoribi.billing.products import Scope
-from minoribi.billing.service import lock_user
 from minoribi.billing.stores import SubscriptionState
 from minoribi.realtime.publish import publish_entitlement_change
 

@@ -1,6 +1,6 @@
 """Keeps entitlements in step with the stores.
 
-No database connection is held while a store is called, so a slow store delays no other request.
+No database connection is held while a store is called, so a slow store cannot exhaust the pool.
 """
 
 import logging
@@ -8,8 +8,9 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, or_, select
+from sqlmodel import col, func, or_, select
 
+from minoribi.accounts.rate_limits import RateLimit, RateLimiter
 from minoribi.billing.models import EntitlementRecord, EntitlementSource
 from minoribi.billing.stores import Store, SubscriptionState
 from minoribi.billing.subscription_records import save_subscription
@@ -26,10 +27,17 @@ RECHECK_INTERVAL = timedelta(hours=12)
 RENEWAL_DELAY = timedelta(hours=1)
 # Both stores give up on a failed renewal within 60 days.
 MAX_BILLING_RETRY_PERIOD = timedelta(days=60)
+# Below the job's interval, so that runs do not overlap and occupy every worker during an outage.
+MAX_RECHECK_DURATION = timedelta(minutes=10)
+# Google's quota is shared by all users. The app sends a receipt at most every 30 seconds.
+RECEIPTS_PER_USER = RateLimit("receipt", 60, timedelta(minutes=10))
 
 
 def redeem_receipt(context: JobContext, user_id: UUID, store: Store, receipt: str) -> None:
     checked_at = context.clock()
+    with open_session(context.engine) as session:
+        rate_limiter = RateLimiter(session, context.settings.accounts.secret_key, checked_at)
+        rate_limiter.count_attempt(RECEIPTS_PER_USER, str(user_id))
     state = get_verifier(context.store_verifiers, store).verify_receipt(receipt)
     if deliver_subscription(context, state, checked_at, claimant_id=user_id) != user_id:
         raise ConflictError(
@@ -48,7 +56,6 @@ def recheck_due_subscriptions(context: JobContext) -> None:
     now = context.clock()
     recheck_subscriptions(
         context,
-        col(EntitlementRecord.expires_at) > now - MAX_BILLING_RETRY_PERIOD,
         or_(
             col(EntitlementRecord.checked_at) <= now - RECHECK_INTERVAL,
             build_lapsed_condition(now),
@@ -71,14 +78,28 @@ def build_lapsed_condition(now: datetime) -> ColumnElement[bool]:
 
 def recheck_subscriptions(context: JobContext, *conditions: ColumnElement[bool]) -> None:
     """Refresh the matching subscriptions. One that fails keeps its state until the next check."""
+    started_at = context.clock()
     sources = [EntitlementSource(store) for store in context.store_verifiers]
-    statement = select(EntitlementRecord).where(
-        col(EntitlementRecord.source).in_(sources), ~col(EntitlementRecord.is_replaced), *conditions
+    statement = (
+        select(EntitlementRecord)
+        .where(
+            col(EntitlementRecord.source).in_(sources),
+            ~col(EntitlementRecord.is_replaced),
+            col(EntitlementRecord.expires_at) > started_at - MAX_BILLING_RETRY_PERIOD,
+            *conditions,
+        )
+        # In a fixed order, the same failing subscriptions could take up every run.
+        .order_by(func.random())
     )
     with open_session(context.engine) as session:
         records = session.exec(statement).all()
     for record in records:
         checked_at = context.clock()
+        if checked_at - started_at >= MAX_RECHECK_DURATION:
+            logger.warning(
+                "Re-check stopped after %s; the next run continues", MAX_RECHECK_DURATION
+            )
+            return
         try:
             state = context.store_verifiers[Store(record.source)].fetch_subscription(
                 record.receipt_ref, is_sandbox=record.is_sandbox

@@ -1,10 +1,9 @@
 from pydantic import SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from minoribi.environment import EnvironmentSettings
 
 
-class JobSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True)
-
+class JobSettings(EnvironmentSettings):
     redis_url: SecretStr | None = None
 
     def get_broker_url(self) -> str:

@@ -3,7 +3,8 @@ from dataclasses import dataclass
 from typing import Protocol
 from urllib.parse import unquote
 
-from aiosmtplib import SMTPException, SMTPRecipientsRefused
+from aiosmtplib import SMTPDataError, SMTPException, SMTPRecipientsRefused
+from email_validator import validate_email
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
 from fastapi_mail.schemas import MultipartSubtypeEnum
@@ -14,6 +15,8 @@ from minoribi.mail.settings import MailSettings
 SMTP_TIMEOUT_SECONDS = 15
 DEFAULT_PORTS = {"smtp": 25, "smtp+starttls": 587, "smtps": 465}
 FIRST_PERMANENT_REPLY_CODE = 500
+# RFC 3463. A refusal such as "5.7.1 Relay access denied" ends when the operator fixes the relay.
+POLICY_STATUS_PREFIX = "5.7."
 
 
 @dataclass(frozen=True)
@@ -43,9 +46,11 @@ class SmtpMailer:
 
     def send_message(self, message: MailMessage) -> None:
         client = FastMail(build_connection_config(self._settings))
+        # A relay without SMTPUTF8 accepts an internationalized domain only in Punycode.
+        recipient = validate_email(message.recipient, check_deliverability=False).ascii_email
         # The last part of a multipart/alternative message is the preferred one.
         schema = MessageSchema(
-            recipients=[NameEmail("", message.recipient)],
+            recipients=[NameEmail("", str(recipient))],
             subject=message.subject,
             body=message.text_body,
             alternative_body=message.html_body,
@@ -55,12 +60,15 @@ class SmtpMailer:
         )
         try:
             asyncio.run(client.send_message(schema))
+        # Only a reply's code is reported, because its text can quote the address.
         except SMTPRecipientsRefused as error:
-            # Only the code is reported, because the server's reply quotes the address.
-            reply_code = error.recipients[0].code
-            if reply_code >= FIRST_PERMANENT_REPLY_CODE:
-                raise RecipientRejectedError(f"SMTP reply {reply_code} to RCPT") from None
-            raise MailDeliveryError(f"SMTP reply {reply_code} to RCPT") from None
+            reply = error.recipients[0]
+            is_policy_refusal = reply.message.startswith(POLICY_STATUS_PREFIX)
+            if reply.code >= FIRST_PERMANENT_REPLY_CODE and not is_policy_refusal:
+                raise RecipientRejectedError(f"SMTP reply {reply.code} to RCPT") from None
+            raise MailDeliveryError(f"SMTP reply {reply.code} to RCPT") from None
+        except SMTPDataError as error:
+            raise MailDeliveryError(f"SMTP reply {error.code} to DATA") from None
         except (ConnectionErrors, SMTPException, OSError) as error:
             raise MailDeliveryError(str(error)) from error
 

@@ -1,10 +1,10 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime
 from sqlmodel import Field, SQLModel
 
-from minoribi.accounts.models import Language, LinkPurpose, create_enum_type
+from minoribi.accounts.models import Language, LinkPurpose
+from minoribi.column_types import create_enum_type
 
 
 class OutboxMail(SQLModel, table=True):
@@ -21,4 +21,4 @@ class OutboxMail(SQLModel, table=True):
     purpose: LinkPurpose = Field(sa_type=create_enum_type(LinkPurpose))
     language: Language = Field(sa_type=create_enum_type(Language))
     attempt_count: int = 0
-    next_attempt_at: datetime = Field(sa_type=DateTime(timezone=True), index=True)
+    next_attempt_at: datetime = Field(index=True)

@@ -1,9 +1,8 @@
 from datetime import datetime, timedelta
-from uuid import UUID
 
-from sqlmodel import Session, col, delete, select, update
+from sqlmodel import Session, col, delete, func, insert, literal, select, update
 
-from minoribi.accounts.models import Language, LinkPurpose
+from minoribi.accounts.models import Language, LinkPurpose, User
 from minoribi.mail.models import OutboxMail
 
 # How long other workers skip a claimed mail. If its worker dies, it is sent again after this.
@@ -12,11 +11,23 @@ RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (5, 15, 30, 60, 120, 3
 
 
 def add_outbox_mail(
-    session: Session, user_id: UUID, purpose: LinkPurpose, language: Language, now: datetime
+    session: Session,
+    email: str,
+    purpose: LinkPurpose,
+    now: datetime,
+    language: Language | None = None,
 ) -> None:
-    session.add(
-        OutboxMail(user_id=user_id, purpose=purpose, language=language, next_attempt_at=now)
+    """Queue a mail if `email` has an account. `language` defaults to the account's."""
+    row = select(
+        col(User.id),
+        literal(purpose.value),
+        func.coalesce(language and language.value, User.language),
+        literal(now),
     )
+    # The lock makes a concurrent deletion of the account yield no row instead of an error.
+    row = row.where(User.email == email).with_for_update(read=True, key_share=True)
+    columns = ["user_id", "purpose", "language", "next_attempt_at"]
+    session.exec(insert(OutboxMail).from_select(columns, row))
 
 
 def claim_due_mail(session: Session, due_at: datetime, now: datetime) -> OutboxMail | None:

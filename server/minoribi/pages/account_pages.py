@@ -1,6 +1,6 @@
 """Web forms for confirmation, password reset and deletion.
 
-A GET never spends a token, because mail scanners open links before the recipient does.
+A GET never consumes a token, because mail scanners open links before the recipient does.
 """
 
 from typing import Annotated

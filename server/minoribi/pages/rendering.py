@@ -75,8 +75,8 @@ class PageRenderer:
     def render_rate_limited_form(
         self, template_name: str, email: str, error: RateLimitedError
     ) -> HTMLResponse:
-        minutes = math.ceil(int(error.headers["Retry-After"]) / 60)
-        errors = {"email": self.format_error("rate_limited", minutes=minutes)}
+        minutes = math.ceil(error.retry_after_seconds / 60)
+        errors = {"email": self.format_error(error.code, minutes=minutes)}
         response = self.render_form(template_name, email, errors, error.status_code)
         response.headers.update(error.headers)
         return response

@@ -6,8 +6,8 @@ from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 from sqlmodel import Session, col, func, select
 
-from minoribi.accounts.models import User
 from minoribi.accounts.sessions import InvalidTokenError
+from minoribi.accounts.users import lock_user
 from minoribi.errors import (
     ConflictError,
     GoneError,
@@ -80,8 +80,7 @@ def _lock_simulation(
     session: Session, user_id: UUID, simulation_id: UUID
 ) -> SimulationRecord | None:
     """Lock the owner's row, which serializes their writes even to an id that has no row yet."""
-    lock_owner = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    if session.exec(lock_owner).first() is None:
+    if not lock_user(session, user_id):
         raise InvalidTokenError
     key = {"user_id": user_id, "id": simulation_id}
     if session.get(SimulationTombstone, key):

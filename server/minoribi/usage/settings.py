@@ -1,6 +1,7 @@
 from pydantic import Field
-from pydantic_settings import BaseSettings
+
+from minoribi.environment import EnvironmentSettings
 
 
-class UsageSettings(BaseSettings):
+class UsageSettings(EnvironmentSettings):
     usage_retention_days: int = Field(default=180, ge=1, le=3650)

@@ -24,10 +24,9 @@ from sqlalchemy import (
 from sqlmodel import SQLModel
 
 from minoribi.schemas import ApiSchema
+from minoribi.weather.constants import NORMAL_DAY_COUNT
 from minoribi.weather.models import DailyNormal, DailyObservation, RegionRecord, StationRecord
 from minoribi.weather.schemas import MeanSeries, NormalSeries, Region, Station, StationCatalog
-
-NORMAL_DAY_COUNT = 365
 
 station_id = bindparam("station_id", type_=String)
 start_date = bindparam("start_date", type_=Date)

@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 from sqlalchemy import inspect
 
@@ -20,6 +18,7 @@ from tests.support.accounts import (
     sign_up,
 )
 from tests.support.simulations import build_simulation
+from tests.support.usage import build_event
 
 
 @pytest.fixture
@@ -64,8 +63,7 @@ def list_tables_with_user_rows(session):
 
 @pytest.mark.usefixtures("stations")
 def test_deletion_leaves_no_row_of_the_account(client, session, clock, job_context, headers):
-    event = {"id": str(uuid4()), "name": "signed_up", "at": clock.now.isoformat()}
-    client.post("/events", json={"events": [event]}, headers=headers)
+    client.post("/events", json={"events": [build_event()]}, headers=headers)
     client.post("/simulations", json=build_simulation(), headers=headers)
     grant_entitlement(session, find_user_by_email(session, EMAIL).id, Scope.ALL, [], clock.now)
     session.commit()
@@ -75,6 +73,7 @@ def test_deletion_leaves_no_row_of_the_account(client, session, clock, job_conte
         "entitlement",
         "link_token",
         "outbox_mail",
+        "sign_in_exemption",
         "simulation",
         "usage_event",
         "user_session",

@@ -51,19 +51,19 @@ def test_reset_confirms_the_address(client, link):
     assert sign_in(client, password=NEW_PASSWORD).json()["user"]["isEmailConfirmed"]
 
 
-def test_opening_the_link_does_not_spend_it(client, link):
+def test_opening_the_link_does_not_consume_it(client, link):
     client.get(link)
 
     assert submit_new_password(client, link, NEW_PASSWORD).status_code == 200
 
 
-def test_concurrent_submissions_spend_the_link_once(client, link):
+def test_concurrent_submissions_consume_the_link_once(client, link):
     responses = run_simultaneously(*[lambda: submit_new_password(client, link, NEW_PASSWORD)] * 4)
 
     assert sorted(response.status_code for response in responses) == [200, 410, 410, 410]
 
 
-def test_reset_voids_the_other_reset_links(client, job_context, link):
+def test_reset_revokes_the_other_reset_links(client, job_context, link):
     request_reset(client)
 
     submit_new_password(client, deliver_link(job_context), NEW_PASSWORD)
@@ -87,7 +87,7 @@ def test_confirmation_token_cannot_reset_a_password(client, confirmation_link):
     ("password", "confirmation", "expected_text"),
     [
         ("short", "short", "Use 8 to 128 characters."),
-        (NEW_PASSWORD, "battery stable", "The two passwords differ."),
+        (NEW_PASSWORD, "battery stable", "The passwords don’t match."),
     ],
 )
 def test_refused_password_is_explained(client, link, password, confirmation, expected_text):

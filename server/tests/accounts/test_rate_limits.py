@@ -2,8 +2,6 @@ from dataclasses import replace
 from datetime import timedelta
 
 import pytest
-from fastapi.testclient import TestClient
-from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
 from minoribi.accounts import service
 from minoribi.accounts.rate_limits import get_client_network
@@ -18,47 +16,41 @@ from tests.support.accounts import (
     sign_up,
 )
 from tests.support.concurrency import run_simultaneously
-
-PROXY_ADDRESS = "192.0.2.1"
+from tests.support.errors import get_error
+from tests.support.reverse_proxy import build_proxy_headers, create_proxied_client
 
 
 @pytest.fixture
 def client(app):
-    """A client that connects from the address of a proxy which Uvicorn trusts."""
-    proxied_app = ProxyHeadersMiddleware(app, trusted_hosts=PROXY_ADDRESS)
-    with TestClient(proxied_app, client=(PROXY_ADDRESS, 1234)) as client:
+    with create_proxied_client(app) as client:
         yield client
 
 
-def build_proxy_headers(*addresses):
-    return {"X-Forwarded-For": ", ".join(addresses)}
-
-
-def use_up_sign_in_attempts(client, headers=None):
+def exhaust_sign_in_attempts(client, headers=None):
     for _ in range(10):
         sign_in(client, password="wrong password", headers=headers)
 
 
 def test_sign_in_after_ten_failures_is_429_with_the_remaining_time(client, clock):
     sign_up(client)
-    use_up_sign_in_attempts(client)
+    exhaust_sign_in_attempts(client)
     clock.advance_time(timedelta(minutes=5))
 
     response = sign_in(client)
 
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert get_error(response) == (429, "rate_limited")
     assert response.headers["Retry-After"] == "600"
 
 
 def test_unknown_email_is_limited_like_a_known_one(client):
-    use_up_sign_in_attempts(client)
+    exhaust_sign_in_attempts(client)
 
     assert sign_in(client).status_code == 429
 
 
 def test_limit_ends_with_its_window(client, clock):
     sign_up(client)
-    use_up_sign_in_attempts(client)
+    exhaust_sign_in_attempts(client)
 
     clock.advance_time(timedelta(minutes=15))
 
@@ -73,13 +65,13 @@ def test_successful_sign_ins_are_not_counted(client):
 
 def test_failures_from_another_client_do_not_lock_the_owner_out(client):
     sign_up(client)
-    use_up_sign_in_attempts(client, build_proxy_headers("198.51.100.1"))
+    exhaust_sign_in_attempts(client, build_proxy_headers("198.51.100.1"))
 
     assert sign_in(client, headers=build_proxy_headers("198.51.100.2")).status_code == 200
 
 
 def test_address_that_the_client_adds_to_the_proxy_header_is_ignored(client):
-    use_up_sign_in_attempts(client, build_proxy_headers("198.51.100.1"))
+    exhaust_sign_in_attempts(client, build_proxy_headers("198.51.100.1"))
 
     response = sign_in(client, headers=build_proxy_headers("203.0.113.9", "198.51.100.1"))
 
@@ -143,7 +135,7 @@ def test_owner_has_a_valid_link_while_reset_mail_is_capped(client, session, cloc
     request_resets_from_different_clients(client, 8)
     link = deliver_link(job_context)
 
-    clock.advance_time(service.RESET_MAILS_PER_USER.window)
+    clock.advance_time(service.RESET_MAILS_PER_EMAIL.window)
 
     assert client.get(link).status_code == 200
 

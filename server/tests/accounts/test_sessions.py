@@ -10,22 +10,12 @@ from minoribi.accounts.models import UserSession
 from minoribi.accounts.sessions import JWT_ALGORITHM
 from minoribi.accounts.settings import AccountSettings
 from tests.support.accounts import (
-    add_user,
     build_auth_headers,
     count_rows,
     create_auth_headers,
     create_token,
 )
-
-
-@pytest.fixture
-def user(session):
-    return add_user(session)
-
-
-@pytest.fixture
-def headers(session, settings, user):
-    return create_auth_headers(session, settings, user)
+from tests.support.errors import get_error
 
 
 @pytest.mark.parametrize(
@@ -35,7 +25,7 @@ def headers(session, settings, user):
 def test_missing_or_malformed_token_is_401(client, bad_headers):
     response = client.get("/account", headers=bad_headers)
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
+    assert get_error(response) == (401, "invalid_token")
 
 
 @pytest.mark.parametrize(
@@ -51,40 +41,42 @@ def test_token_without_our_signature_is_401(client, session, settings, user, key
     assert response.status_code == 401
 
 
-def test_sign_out_revokes_the_token(client, headers):
-    assert client.post("/auth/signout", headers=headers).status_code == 204
+def test_sign_out_revokes_the_token(client, auth_headers):
+    assert client.post("/auth/signout", headers=auth_headers).status_code == 204
 
-    assert client.get("/account", headers=headers).status_code == 401
+    assert client.get("/account", headers=auth_headers).status_code == 401
 
 
-def test_sign_out_keeps_the_session_of_another_device(client, session, settings, user, headers):
+def test_sign_out_keeps_the_session_of_another_device(
+    client, session, settings, user, auth_headers
+):
     other_headers = create_auth_headers(session, settings, user)
 
-    client.post("/auth/signout", headers=headers)
+    client.post("/auth/signout", headers=auth_headers)
 
     assert client.get("/account", headers=other_headers).status_code == 200
 
 
-def test_session_expires_after_180_days_without_use(client, clock, headers):
+def test_session_expires_after_180_days_without_use(client, clock, auth_headers):
     clock.advance_time(timedelta(days=180))
 
-    assert client.get("/account", headers=headers).status_code == 401
+    assert client.get("/account", headers=auth_headers).status_code == 401
 
 
-def test_use_extends_the_session(client, clock, headers):
+def test_use_extends_the_session(client, clock, auth_headers):
     clock.advance_time(timedelta(days=179))
-    client.get("/account", headers=headers)
+    client.get("/account", headers=auth_headers)
 
     clock.advance_time(timedelta(days=179))
 
-    assert client.get("/account", headers=headers).status_code == 200
+    assert client.get("/account", headers=auth_headers).status_code == 200
 
 
-def test_use_within_a_day_writes_nothing(client, session, clock, headers):
+def test_use_within_a_day_writes_nothing(client, session, clock, auth_headers):
     expires_at = session.exec(select(UserSession.expires_at)).one()
     clock.advance_time(timedelta(hours=23))
 
-    client.get("/account", headers=headers)
+    client.get("/account", headers=auth_headers)
 
     assert session.exec(select(UserSession.expires_at)).one() == expires_at
 

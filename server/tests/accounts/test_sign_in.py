@@ -1,10 +1,12 @@
+from datetime import UTC
 from unittest.mock import Mock
 
-from sqlmodel import update
+from sqlmodel import select, text, update
 
 from minoribi.accounts import passwords, service
 from minoribi.accounts.models import User
 from tests.support.accounts import EMAIL, build_auth_headers, sign_in, sign_up
+from tests.support.errors import get_error
 
 
 def test_sign_in_returns_a_working_token(client):
@@ -20,7 +22,7 @@ def test_wrong_password_is_refused(client):
 
     response = sign_in(client, password="wrong password")
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
+    assert get_error(response) == (401, "invalid_credentials")
 
 
 def test_unknown_email_gets_the_same_answer_as_a_wrong_password(client):
@@ -55,3 +57,11 @@ def test_password_that_is_replaced_during_verification_starts_no_session(
     monkeypatch.setattr(service, "verify_password", replace_password_and_verify)
 
     assert sign_in(client).status_code == 401
+
+
+def test_creation_time_is_in_utc_whatever_the_database_time_zone(client, session):
+    sign_up(client)
+
+    session.exec(text("SET LOCAL TIME ZONE 'Asia/Tokyo'"))
+
+    assert session.exec(select(User.created_at)).one().tzinfo == UTC

@@ -8,6 +8,7 @@ from minoribi.accounts.schemas import normalize_email
 from minoribi.mail.models import OutboxMail
 from tests.support.accounts import EMAIL, build_auth_headers, count_rows, sign_in, sign_up
 from tests.support.concurrency import run_simultaneously
+from tests.support.errors import get_error
 
 
 def test_sign_up_returns_the_new_profile(client, session):
@@ -42,7 +43,7 @@ def test_another_spelling_of_an_address_is_the_same_account(client, spelling):
 
     response = sign_up(client, email=spelling)
 
-    assert (response.status_code, response.json()["code"]) == (409, "email_taken")
+    assert get_error(response) == (409, "email_taken")
 
 
 def test_refused_sign_up_keeps_the_existing_password(client):

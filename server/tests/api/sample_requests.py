@@ -1,10 +1,10 @@
 """One well-formed request per route. The property tests corrupt parts of them."""
 
-from tests.support.accounts import EMAIL, PASSWORD
+from tests.support.accounts import EMAIL, OPERATOR_TOKEN, PASSWORD
 from tests.support.simulations import build_simulation
+from tests.support.usage import build_event
 
 SAVED_ID = "00000000-0000-4000-8000-000000000001"
-OPERATOR_TOKEN = "operator-token-for-tests"
 
 CREDENTIALS = {"email": EMAIL, "password": PASSWORD}
 SERIES_QUERY = {"stationId": "yokohama", "from": "2026-01-01", "to": "2026-01-31"}
@@ -22,12 +22,7 @@ SIMULATION = build_simulation(
     presetId="rice",
     reminderDaysBefore=3,
 )
-EVENT = {
-    "id": SAVED_ID,
-    "name": "simulation_run",
-    "at": "2026-08-01T00:00:00Z",
-    "props": {"pattern": 1},
-}
+EVENT = build_event(id=SAVED_ID, props={"pattern": 1})
 
 SAMPLE_REQUESTS = {
     "GET /health": {},

@@ -4,15 +4,16 @@ from dev.settings import create_development_settings
 from minoribi.realtime.publish import publish_weather_change
 from tests.support.accounts import add_user, create_auth_headers
 from tests.support.database_proxy import DatabaseProxy
+from tests.support.errors import get_error
 from tests.support.updates import connect_to_updates
 
 
 @pytest.fixture
 def proxy(database_settings, engine):
     proxy = DatabaseProxy(database_settings)
-    proxy.start()
+    proxy.start_forwarding()
     yield proxy
-    proxy.stop()
+    proxy.stop_forwarding()
 
 
 @pytest.fixture
@@ -37,41 +38,41 @@ def send_request(request, client, session, settings, stations):
 
 
 def test_outage_gives_503(send_request, proxy):
-    proxy.stop()
+    proxy.stop_forwarding()
 
     response = send_request()
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")
 
 
 def test_first_request_after_a_restart_succeeds(send_request, proxy):
-    proxy.stop()
-    proxy.start()
+    proxy.stop_forwarding()
+    proxy.start_forwarding()
 
     assert send_request().status_code == 200
 
 
 def test_failed_requests_do_not_exhaust_the_pool(send_request, proxy, settings):
-    proxy.stop()
+    proxy.stop_forwarding()
     for _ in range(3 * settings.database.database_pool_size):
         send_request()
-    proxy.start()
+    proxy.start_forwarding()
 
     assert send_request().status_code == 200
 
 
 def test_open_socket_is_told_to_refresh_after_a_restart(client, proxy):
     with connect_to_updates(client) as websocket:
-        proxy.stop()
-        proxy.start()
+        proxy.stop_forwarding()
+        proxy.start_forwarding()
 
         assert websocket.receive_json() == {"type": "observations"}
 
 
 def test_live_updates_resume_after_a_restart(client, proxy, session):
     with connect_to_updates(client) as websocket:
-        proxy.stop()
-        proxy.start()
+        proxy.stop_forwarding()
+        proxy.start_forwarding()
         websocket.receive_json()
 
         publish_weather_change(session)

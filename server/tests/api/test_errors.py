@@ -6,17 +6,10 @@ from minoribi.accounts.models import User
 from minoribi.api.body_limit import DEFAULT_MAX_BODY_BYTES
 from minoribi.api.dependencies import DatabaseSession
 from tests.support.accounts import add_user
+from tests.support.errors import get_error
+from tests.support.usage import build_event
 
 JSON_HEADERS = {"Content-Type": "application/json"}
-EVENT = {
-    "id": "00000000-0000-4000-8000-000000000000",
-    "name": "signed_in",
-    "at": "2026-08-25T00:00:00Z",
-}
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_unknown_path_has_the_error_body(client):
@@ -67,7 +60,7 @@ def test_unexpected_exception_reveals_only_the_request_id(app, client):
 
 @pytest.mark.parametrize(
     ("method", "path", "body"),
-    [("POST", "/events", {"events": [EVENT]}), ("PATCH", "/account", {"language": "en"})],
+    [("POST", "/events", {"events": [build_event()]}), ("PATCH", "/account", {"language": "en"})],
 )
 def test_write_that_races_with_account_deletion_gives_401(app, client, session, method, path, body):
     user_id = add_user(session).id

@@ -7,7 +7,6 @@ from urllib.parse import quote, urlencode
 from uuid import uuid4
 
 import pytest
-import responses
 from fastapi.routing import APIRoute, iter_route_contexts
 from hypothesis import given
 from hypothesis import settings as hypothesis_settings
@@ -17,10 +16,8 @@ from pydantic import SecretStr
 from minoribi.api.body_limit import DEFAULT_MAX_BODY_BYTES
 from minoribi.billing.stores import Store
 from minoribi.imports.settings import ImportSettings
-from tests.api.sample_requests import OPERATOR_TOKEN, SAMPLE_REQUESTS, SAVED_ID
-from tests.billing.mock_app_store import MockAppStore
-from tests.billing.mock_google_play import MockGooglePlay
-from tests.support.accounts import add_user, create_auth_headers
+from tests.api.sample_requests import SAMPLE_REQUESTS, SAVED_ID
+from tests.support.accounts import OPERATOR_TOKEN, add_user, create_auth_headers
 from tests.support.simulations import build_simulation
 
 INPUT_PARTS = ("path", "query", "json", "form", "upload")
@@ -111,18 +108,13 @@ def settings(settings, tmp_path):
 
 
 @pytest.fixture
-def store_verifiers(clock):
-    """The real verifiers, on mocks of the stores' APIs."""
-    with responses.RequestsMock(assert_all_requests_are_fired=False) as http_mock:
-        yield {
-            Store.APPLE: MockAppStore(http_mock, clock).create_verifier(),
-            Store.GOOGLE: MockGooglePlay(http_mock, clock).create_verifier(),
-        }
+def store_verifiers(real_store_verifiers):
+    return real_store_verifiers
 
 
 @pytest.fixture
 def send_request(client, session, settings, clock, stations):
-    def send(route, sample, body=None):
+    def send_request(route, sample, body=None):
         # A new user and new rate limit windows keep earlier requests from masking this one.
         clock.advance_time(timedelta(hours=2))
         user = add_user(session, f"{uuid4().hex}@example.com")
@@ -139,7 +131,7 @@ def send_request(client, session, settings, clock, stations):
         headers = auth_headers | {"Content-Type": content_type} | sample.get("headers", {})
         return client.request(method, url, content=content, headers=headers)
 
-    return send
+    return send_request
 
 
 def test_every_route_has_a_sample(app):

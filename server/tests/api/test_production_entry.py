@@ -2,10 +2,10 @@
 
 import asyncio
 
-import httpx
+import httpx2
 import pytest
 
-from benchmarks.server_process import HOST, run_uvicorn
+from dev.processes import HOST, build_environment, run_uvicorn, wait_until
 from dev.settings import create_development_settings
 from minoribi.clock import get_system_time
 from tests.support.accounts import (
@@ -15,18 +15,11 @@ from tests.support.accounts import (
     create_auth_headers,
     sign_up,
 )
-from tests.support.processes import wait_until
 
 
 @pytest.fixture(scope="module")
 def environment(database_settings, migrated_engine):
-    accounts = create_development_settings(database_settings).accounts
-    return {
-        "DATABASE_URL": database_settings.libpq_url,
-        "SECRET_KEY": accounts.secret_key.get_secret_value(),
-        "PUBLIC_URL": accounts.public_url,
-        "REDIS_URL": "",
-    }
+    return build_environment(create_development_settings(database_settings)) | {"REDIS_URL": ""}
 
 
 @pytest.fixture(scope="module")
@@ -42,7 +35,7 @@ def base_url(environment, log_path):
 
 @pytest.fixture
 def client(base_url, engine):
-    with httpx.Client(base_url=base_url, timeout=60, trust_env=False) as client:
+    with httpx2.Client(base_url=base_url, timeout=60, trust_env=False) as client:
         yield client
 
 
@@ -92,8 +85,8 @@ def test_200_concurrent_requests_all_succeed(base_url, session, settings, path):
     headers = create_auth_headers(session, settings, add_user(session), get_system_time())
 
     async def send_requests():
-        limits = httpx.Limits(max_connections=200, max_keepalive_connections=0)
-        async with httpx.AsyncClient(limits=limits, timeout=60, trust_env=False) as client:
+        limits = httpx2.Limits(max_connections=200, max_keepalive_connections=0)
+        async with httpx2.AsyncClient(limits=limits, timeout=60, trust_env=False) as client:
             requests = [client.get(base_url + path, headers=headers) for _ in range(200)]
             return await asyncio.gather(*requests)
 

@@ -1,13 +1,13 @@
 import pytest
 from sqlalchemy import Engine, event
 
-from tests.support.accounts import add_user, create_auth_headers
+from tests.support.accounts import add_user, create_auth_headers, request_reset
 from tests.support.simulations import build_simulation
 
 
 @pytest.fixture
-def client(client, session, settings, stations):
-    client.headers.update(create_auth_headers(session, settings, add_user(session)))
+def client(client, auth_headers, stations):
+    client.headers.update(auth_headers)
     return client
 
 
@@ -55,3 +55,9 @@ def test_observations_with_their_access_check_take_one_statement(client):
     path = "/observations?stationId=yokohama&from=2025-01-01&to=2025-12-31"
 
     assert count_statements(lambda: client.get(path)) == 1
+
+
+def test_reset_request_takes_as_many_statements_for_an_unknown_address(client):
+    unknown_count = count_statements(lambda: request_reset(client, "unknown@example.com"))
+
+    assert unknown_count == count_statements(lambda: request_reset(client))

@@ -40,9 +40,5 @@ class Customer:
         return status_code == 200
 
 
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
 def format_time(time):
     return f"{time:%Y-%m-%dT%H:%M:%SZ}"

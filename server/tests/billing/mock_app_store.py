@@ -14,6 +14,8 @@ from tests.billing.customer import PERIOD
 
 BUNDLE_ID = "com.example.minoribi"
 APP_APPLE_ID = 1234
+ISSUER_ID = "issuer"
+KEY_ID = "key"
 ORIGINAL_TRANSACTION_ID = "1000"
 API_HOSTS = {"Production": "api.storekit.apple.com", "Sandbox": "api.storekit-sandbox.apple.com"}
 
@@ -32,22 +34,24 @@ class MockAppStore:
         self.transaction = None
         self.renewal_info = {}
         self._clock = clock
-        self._api_key = generate_key()
+        self.api_key = generate_key()
         self._transaction_ids = count(int(ORIGINAL_TRANSACTION_ID))
         url_pattern = re.compile(r"https://api\.storekit(-sandbox)?\.apple\.com/.*")
-        http_mock.add_callback("GET", url_pattern, self._answer, content_type="application/json")
+        http_mock.add_callback(
+            "GET", url_pattern, self._answer_status_request, content_type="application/json"
+        )
 
     def create_verifier(self):
         return AppStoreVerifier(
             root_certificate=self.chain.root,
             bundle_id=BUNDLE_ID,
             app_apple_id=APP_APPLE_ID,
-            issuer_id="issuer",
-            key_id="key",
-            private_key=serialize_key(self._api_key),
+            issuer_id=ISSUER_ID,
+            key_id=KEY_ID,
+            private_key=serialize_key(self.api_key),
         )
 
-    def buy(self, user_id, plan="all", **fields):
+    def buy_plan(self, user_id, plan="all", **fields):
         """Start a period now and return its signed transaction."""
         now = self._clock()
         self.status = Status.ACTIVE
@@ -65,7 +69,7 @@ class MockAppStore:
         }
         return self.chain.sign_payload(self.transaction)
 
-    def refund(self):
+    def refund_transaction(self):
         self.status = Status.REVOKED
         self.transaction = {**self.transaction, "revocationDate": to_milliseconds(self._clock())}
 
@@ -86,14 +90,15 @@ class MockAppStore:
             }
         )
 
-    def _answer(self, request):
+    def _answer_status_request(self, request):
         if isinstance(self.failure, Exception):
             return self.failure
         if self.failure:
             return self.failure, {}, ""
         token = request.headers["Authorization"].removeprefix("Bearer ")
-        public_key = jwt.Key.load(self._api_key.public_key(), "ES256")
-        jwt.decode(token, public_key, ["ES256"], audience="appstoreconnect-v1")
+        public_key = jwt.Key.load(self.api_key.public_key(), "ES256")
+        jwt.decode(token, public_key, ["ES256"], audience="appstoreconnect-v1", issuer=ISSUER_ID)
+        assert jwt.get_unverified_header(token)["kid"] == KEY_ID
         environment = self.transaction["environment"]
         path = f"/inApps/v1/subscriptions/{ORIGINAL_TRANSACTION_ID}"
         if request.url != f"https://{API_HOSTS[environment]}{path}":

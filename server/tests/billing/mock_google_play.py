@@ -49,7 +49,7 @@ class MockGooglePlay:
             package_name=PACKAGE_NAME, service_account_key=create_service_account_key()
         )
 
-    def buy(self, user_id, plan="all", **fields):
+    def buy_plan(self, user_id, plan="all", **fields):
         """Start a subscription now and return its purchase token."""
         token = f"token-{len(self.purchases)}.AO-J1_x"
         self.purchases[token] = {
@@ -63,10 +63,10 @@ class MockGooglePlay:
         if user_id:
             identifiers = {"obfuscatedExternalAccountId": str(user_id)}
             self.purchases[token]["externalAccountIdentifiers"] = identifiers
-        self.renew(token)
+        self.renew_subscription(token)
         return token
 
-    def renew(self, token):
+    def renew_subscription(self, token):
         expires_at = self._clock() + PERIOD
         self.purchases[token]["lineItems"][0]["expiryTime"] = expires_at.isoformat()
 

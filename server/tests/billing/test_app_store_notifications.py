@@ -4,25 +4,26 @@ import pytest
 from appstoreserverlibrary.models.Status import Status
 
 from tests.billing.certificate_chain import CertificateChain
-from tests.billing.customer import PERIOD, format_time, get_error
+from tests.billing.customer import PERIOD, format_time
+from tests.support.errors import get_error
 
 
 @pytest.fixture
 def send_notification(client):
-    def send(signed_payload):
+    def send_notification(signed_payload):
         return client.post("/purchases/apple-notifications", json={"signedPayload": signed_payload})
 
-    return send
+    return send_notification
 
 
 @pytest.fixture
 def subscriber(customer, app_store):
-    customer.verify_purchase("apple", app_store.buy(customer.id))
+    customer.verify_purchase("apple", app_store.buy_plan(customer.id))
     return customer
 
 
 def test_purchase_that_the_app_never_sent_is_delivered(customer, app_store, send_notification):
-    app_store.buy(customer.id)
+    app_store.buy_plan(customer.id)
 
     send_notification(app_store.create_notification("SUBSCRIBED"))
 
@@ -31,7 +32,7 @@ def test_purchase_that_the_app_never_sent_is_delivered(customer, app_store, send
 
 def test_renewal_extends_access(subscriber, app_store, clock, send_notification):
     clock.advance_time(PERIOD)
-    app_store.buy(subscriber.id)
+    app_store.buy_plan(subscriber.id)
 
     send_notification(app_store.create_notification("DID_RENEW"))
 
@@ -57,7 +58,7 @@ def test_failed_renewal_ends_access(subscriber, app_store, send_notification, st
 
 
 def test_refund_ends_access(subscriber, app_store, send_notification):
-    app_store.refund()
+    app_store.refund_transaction()
 
     send_notification(app_store.create_notification("REFUND"))
 
@@ -66,7 +67,7 @@ def test_refund_ends_access(subscriber, app_store, send_notification):
 
 def test_reversed_refund_reinstates_access(subscriber, app_store, send_notification):
     paid_transaction = app_store.transaction
-    app_store.refund()
+    app_store.refund_transaction()
     send_notification(app_store.create_notification("REFUND"))
     app_store.status, app_store.transaction = Status.ACTIVE, paid_transaction
 
@@ -77,7 +78,7 @@ def test_reversed_refund_reinstates_access(subscriber, app_store, send_notificat
 
 def test_renewal_arriving_after_its_refund_opens_nothing(subscriber, app_store, send_notification):
     delayed_renewal = app_store.create_notification("DID_RENEW")
-    app_store.refund()
+    app_store.refund_transaction()
     send_notification(app_store.create_notification("REFUND"))
 
     send_notification(delayed_renewal)
@@ -86,10 +87,10 @@ def test_renewal_arriving_after_its_refund_opens_nothing(subscriber, app_store, 
 
 
 def test_refund_of_an_earlier_period_keeps_access(subscriber, app_store, clock, send_notification):
-    app_store.refund()
+    app_store.refund_transaction()
     earlier_refund = app_store.create_notification("REFUND")
     clock.advance_time(PERIOD)
-    app_store.buy(subscriber.id)
+    app_store.buy_plan(subscriber.id)
 
     send_notification(earlier_refund)
 
@@ -97,7 +98,7 @@ def test_refund_of_an_earlier_period_keeps_access(subscriber, app_store, clock, 
 
 
 def test_notification_from_another_root_is_rejected(customer, app_store, send_notification):
-    app_store.buy(customer.id)
+    app_store.buy_plan(customer.id)
     app_store.chain = CertificateChain()
 
     response = send_notification(app_store.create_notification("SUBSCRIBED"))
@@ -106,7 +107,7 @@ def test_notification_from_another_root_is_rejected(customer, app_store, send_no
 
 
 def test_notification_for_another_app_is_rejected(customer, app_store, send_notification):
-    app_store.buy(customer.id)
+    app_store.buy_plan(customer.id)
 
     response = send_notification(app_store.create_notification("SUBSCRIBED", appAppleId=9))
 

@@ -24,13 +24,13 @@ def list_notifications(database_settings):
 
 
 def test_purchase_is_announced_to_its_owner(customer, app_store, list_notifications):
-    customer.verify_purchase("apple", app_store.buy(customer.id))
+    customer.verify_purchase("apple", app_store.buy_plan(customer.id))
 
     assert list_notifications() == [Notification(type="entitlement", user_id=customer.id)]
 
 
 def test_unchanged_subscription_is_not_announced(customer, app_store, list_notifications):
-    receipt = app_store.buy(customer.id)
+    receipt = app_store.buy_plan(customer.id)
     customer.verify_purchase("apple", receipt)
     list_notifications()
 
@@ -52,6 +52,6 @@ def test_store_call_holds_no_database_connection(
 
     monkeypatch.setattr(verifier, "verify_receipt", verify_and_count_connections)
 
-    customer.verify_purchase("apple", app_store.buy(customer.id))
+    customer.verify_purchase("apple", app_store.buy_plan(customer.id))
 
     assert connection_counts == [0]

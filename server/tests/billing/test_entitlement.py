@@ -4,18 +4,19 @@ import pytest
 
 from minoribi.billing.products import Scope
 from minoribi.billing.service import grant_entitlement
-from tests.billing.customer import PERIOD, format_time, get_error
+from tests.billing.customer import PERIOD, format_time
+from tests.support.errors import get_error
 
 DAY = timedelta(days=1)
 
 
 @pytest.fixture
 def grant_plan(session, customer, clock):
-    def grant(scope, prefecture_codes=(), duration=DAY):
+    def grant_plan(scope, prefecture_codes=(), duration=DAY):
         grant_entitlement(session, customer.id, scope, prefecture_codes, clock() + duration)
         session.commit()
 
-    return grant
+    return grant_plan
 
 
 def test_user_without_a_plan_has_no_entitlement(customer):
@@ -71,7 +72,7 @@ def test_new_grant_replaces_the_previous_one(customer, grant_plan):
 
 
 def test_all_scope_outranks_a_longer_prefecture_plan(customer, grant_plan, app_store):
-    customer.verify_purchase("apple", app_store.buy(customer.id, "prefecture"))
+    customer.verify_purchase("apple", app_store.buy_plan(customer.id, "prefecture"))
     grant_plan(Scope.ALL)
 
     entitlement = customer.get_entitlement()
@@ -80,14 +81,14 @@ def test_all_scope_outranks_a_longer_prefecture_plan(customer, grant_plan, app_s
 
 
 def test_outranked_subscription_is_still_reported(customer, grant_plan, app_store):
-    customer.verify_purchase("apple", app_store.buy(customer.id, "prefecture"))
+    customer.verify_purchase("apple", app_store.buy_plan(customer.id, "prefecture"))
     grant_plan(Scope.ALL)
 
     assert customer.get_entitlement()["subscription"] == {"store": "apple", "scope": "prefecture"}
 
 
 def test_subscription_takes_over_when_a_grant_expires(customer, grant_plan, app_store, clock):
-    customer.verify_purchase("apple", app_store.buy(customer.id, "prefecture"))
+    customer.verify_purchase("apple", app_store.buy_plan(customer.id, "prefecture"))
     grant_plan(Scope.ALL)
     clock.advance_time(DAY)
 
@@ -98,7 +99,7 @@ def test_subscription_takes_over_when_a_grant_expires(customer, grant_plan, app_
 
 def test_prefectures_of_a_grant_and_a_subscription_add_up(customer, grant_plan, app_store):
     customer.choose_prefecture(27)
-    customer.verify_purchase("apple", app_store.buy(customer.id, "prefecture"))
+    customer.verify_purchase("apple", app_store.buy_plan(customer.id, "prefecture"))
     grant_plan(Scope.PREFECTURE, [13])
 
     assert customer.get_entitlement()["prefectureCodes"] == [13, 27]
@@ -106,8 +107,8 @@ def test_prefectures_of_a_grant_and_a_subscription_add_up(customer, grant_plan, 
 
 def test_refund_leaves_a_grant_in_force(customer, grant_plan, app_store):
     grant_plan(Scope.PREFECTURE, [13], PERIOD)
-    receipt = app_store.buy(customer.id)
-    app_store.refund()
+    receipt = app_store.buy_plan(customer.id)
+    app_store.refund_transaction()
 
     customer.verify_purchase("apple", receipt)
 

@@ -1,12 +1,13 @@
 import pytest
 import requests
 
-from tests.billing.customer import PERIOD, get_error
+from tests.billing.customer import PERIOD
+from tests.support.errors import get_error
 
 
 @pytest.mark.parametrize("state", ["ACTIVE", "IN_GRACE_PERIOD", "CANCELED"])
 def test_paid_state_opens_the_stations(customer, google_play, state):
-    token = google_play.buy(customer.id)
+    token = google_play.buy_plan(customer.id)
     google_play.set_state(token, state)
 
     customer.verify_purchase("google", token)
@@ -18,7 +19,7 @@ def test_paid_state_opens_the_stations(customer, google_play, state):
     "state", ["PENDING", "PENDING_PURCHASE_CANCELED", "ON_HOLD", "PAUSED", "EXPIRED", "UNSPECIFIED"]
 )
 def test_unpaid_state_opens_nothing(customer, google_play, state):
-    token = google_play.buy(customer.id)
+    token = google_play.buy_plan(customer.id)
     google_play.set_state(token, state)
 
     customer.verify_purchase("google", token)
@@ -27,7 +28,7 @@ def test_unpaid_state_opens_nothing(customer, google_play, state):
 
 
 def test_expired_period_opens_nothing(customer, google_play, clock):
-    token = google_play.buy(customer.id)
+    token = google_play.buy_plan(customer.id)
     clock.advance_time(PERIOD)
 
     response = customer.verify_purchase("google", token)
@@ -37,7 +38,7 @@ def test_expired_period_opens_nothing(customer, google_play, clock):
 
 
 def test_token_replayed_after_a_refund_opens_nothing(customer, google_play):
-    token = google_play.buy(customer.id)
+    token = google_play.buy_plan(customer.id)
     customer.verify_purchase("google", token)
     google_play.set_state(token, "EXPIRED")
 
@@ -47,7 +48,7 @@ def test_token_replayed_after_a_refund_opens_nothing(customer, google_play):
 
 
 def test_pending_purchase_leaves_no_entitlement(customer, google_play):
-    token = google_play.buy(customer.id)
+    token = google_play.buy_plan(customer.id)
     google_play.set_state(token, "PENDING")
 
     response = customer.verify_purchase("google", token)
@@ -57,7 +58,7 @@ def test_pending_purchase_leaves_no_entitlement(customer, google_play):
 
 
 def test_delivered_purchase_is_acknowledged(customer, google_play):
-    token = google_play.buy(customer.id)
+    token = google_play.buy_plan(customer.id)
 
     customer.verify_purchase("google", token)
 
@@ -65,7 +66,7 @@ def test_delivered_purchase_is_acknowledged(customer, google_play):
 
 
 def test_unpaid_purchase_is_not_acknowledged(customer, google_play):
-    token = google_play.buy(customer.id)
+    token = google_play.buy_plan(customer.id)
     google_play.set_state(token, "PENDING")
 
     customer.verify_purchase("google", token)
@@ -76,7 +77,7 @@ def test_unpaid_purchase_is_not_acknowledged(customer, google_play):
 def test_failed_acknowledgement_still_delivers_the_plan(customer, google_play):
     google_play.acknowledgement_failure = 500
 
-    response = customer.verify_purchase("google", google_play.buy(customer.id))
+    response = customer.verify_purchase("google", google_play.buy_plan(customer.id))
 
     assert response.json()["status"] == "active"
 
@@ -94,13 +95,13 @@ def test_malformed_token_is_rejected_without_a_request(customer, http_mock, rece
 
 
 def test_unknown_product_is_rejected(customer, google_play):
-    response = customer.verify_purchase("google", google_play.buy(customer.id, "other"))
+    response = customer.verify_purchase("google", google_play.buy_plan(customer.id, "other"))
 
     assert get_error(response) == (422, "invalid_receipt")
 
 
 def test_line_item_that_is_not_owned_yet_grants_nothing(customer, google_play):
-    token = google_play.buy(customer.id, "prefecture")
+    token = google_play.buy_plan(customer.id, "prefecture")
     deferred_item = {"productId": "minoribi.all.yearly", "expiryTime": "2099-01-01T00:00:00Z"}
     google_play.purchases[token]["lineItems"].append(deferred_item)
 
@@ -108,18 +109,18 @@ def test_line_item_that_is_not_owned_yet_grants_nothing(customer, google_play):
 
 
 def test_replaced_token_cannot_be_replayed(customer, google_play):
-    old_token = google_play.buy(customer.id, "all")
+    old_token = google_play.buy_plan(customer.id, "all")
     customer.verify_purchase("google", old_token)
-    new_token = google_play.buy(customer.id, "prefecture", linkedPurchaseToken=old_token)
+    new_token = google_play.buy_plan(customer.id, "prefecture", linkedPurchaseToken=old_token)
     customer.verify_purchase("google", new_token)
 
     assert customer.verify_purchase("google", old_token).json()["scope"] == "prefecture"
 
 
 def test_unpaid_replacement_keeps_the_old_plan(customer, google_play):
-    old_token = google_play.buy(customer.id, "all")
+    old_token = google_play.buy_plan(customer.id, "all")
     customer.verify_purchase("google", old_token)
-    new_token = google_play.buy(customer.id, "prefecture", linkedPurchaseToken=old_token)
+    new_token = google_play.buy_plan(customer.id, "prefecture", linkedPurchaseToken=old_token)
     google_play.set_state(new_token, "PENDING_PURCHASE_CANCELED")
 
     customer.verify_purchase("google", new_token)
@@ -131,14 +132,14 @@ def test_unpaid_replacement_keeps_the_old_plan(customer, google_play):
 def test_outage_grants_nothing(customer, google_play, failure):
     google_play.failure = failure
 
-    response = customer.verify_purchase("google", google_play.buy(customer.id))
+    response = customer.verify_purchase("google", google_play.buy_plan(customer.id))
 
     assert get_error(response) == (503, "store_unavailable")
     assert customer.list_open_stations() == []
 
 
 def test_outage_keeps_existing_access(customer, google_play):
-    token = google_play.buy(customer.id)
+    token = google_play.buy_plan(customer.id)
     customer.verify_purchase("google", token)
     google_play.failure = 500
 

@@ -1,17 +1,9 @@
 import pytest
-from typer.testing import CliRunner
-
-from minoribi.cli import cli
 
 
 @pytest.fixture
-def run_grant(database_settings):
-    def run(email, options):
-        environment = {"DATABASE_URL": database_settings.libpq_url, "COLUMNS": "200"}
-        arguments = ["grant-entitlement", email, *options.split()]
-        return CliRunner().invoke(cli, arguments, env=environment)
-
-    return run
+def run_grant(invoke_cli):
+    return lambda email, options: invoke_cli("grant-entitlement", email, *options.split())
 
 
 def test_prefecture_grant_opens_that_prefecture(customer, run_grant):

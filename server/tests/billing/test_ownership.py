@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from datetime import timedelta
 
@@ -8,7 +7,9 @@ from sqlmodel import select
 from minoribi.billing.models import EntitlementRecord
 from minoribi.billing.stores import Store
 from minoribi.billing.subscriptions import deliver_subscription
-from tests.billing.customer import PERIOD, get_error
+from tests.billing.customer import PERIOD
+from tests.support.concurrency import run_simultaneously
+from tests.support.errors import get_error
 
 OWNED_BY_ANOTHER_ACCOUNT = (409, "purchase_owned_by_another_account")
 
@@ -20,7 +21,7 @@ def store(request):
 
 @pytest.fixture
 def buy_plan(store, app_store, google_play):
-    return {"apple": app_store.buy, "google": google_play.buy}[store]
+    return {"apple": app_store.buy_plan, "google": google_play.buy_plan}[store]
 
 
 def test_another_users_receipt_is_refused(customer, other_customer, store, buy_plan):
@@ -68,7 +69,7 @@ def test_resubscription_belongs_to_its_buyer(customer, other_customer, clock, st
 
 def test_play_store_resubscription_stays_with_its_account(customer, other_customer, google_play):
     identifiers = {"obfuscatedExternalAccountId": str(customer.id)}
-    token = google_play.buy(
+    token = google_play.buy_plan(
         None, outOfAppPurchaseContext={"expiredExternalAccountIdentifiers": identifiers}
     )
 
@@ -78,8 +79,7 @@ def test_play_store_resubscription_stays_with_its_account(customer, other_custom
 def test_concurrent_identical_purchases_give_one_row(customer, session, store, buy_plan):
     receipt = buy_plan(customer.id)
 
-    with ThreadPoolExecutor(8) as executor:
-        responses = list(executor.map(customer.verify_purchase, [store] * 8, [receipt] * 8))
+    responses = run_simultaneously(*[lambda: customer.verify_purchase(store, receipt)] * 8)
 
     assert [response.status_code for response in responses] == [200] * 8
     assert len(session.exec(select(EntitlementRecord)).all()) == 1
@@ -88,17 +88,17 @@ def test_concurrent_identical_purchases_give_one_row(customer, session, store, b
 def test_concurrent_claims_have_one_winner(customer, other_customer, store, buy_plan):
     receipt = buy_plan(None)
 
-    with ThreadPoolExecutor(2) as executor:
-        responses = executor.map(
-            lambda claimant: claimant.verify_purchase(store, receipt), [customer, other_customer]
-        )
+    responses = run_simultaneously(
+        lambda: customer.verify_purchase(store, receipt),
+        lambda: other_customer.verify_purchase(store, receipt),
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
 def test_slow_answer_does_not_overwrite_a_newer_one(customer, app_store, job_context, clock):
     verifier = job_context.store_verifiers[Store.APPLE]
-    paid_state = verifier.verify_receipt(app_store.buy(customer.id))
+    paid_state = verifier.verify_receipt(app_store.buy_plan(customer.id))
     deliver_subscription(job_context, replace(paid_state, is_revoked=True), clock())
 
     deliver_subscription(job_context, paid_state, clock() - timedelta(seconds=1))

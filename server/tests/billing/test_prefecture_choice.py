@@ -1,15 +1,17 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 
-from tests.billing.customer import PERIOD, format_time, get_error
+from tests.billing.customer import PERIOD, format_time
+from tests.support.concurrency import run_simultaneously
+from tests.support.errors import get_error
 
 
 @pytest.fixture
 def receipt(customer, app_store):
     """A prefecture subscription for Tokyo, already delivered to customer."""
     customer.choose_prefecture(13)
-    receipt = app_store.buy(customer.id, "prefecture")
+    receipt = app_store.buy_plan(customer.id, "prefecture")
     customer.verify_purchase("apple", receipt)
     return receipt
 
@@ -60,8 +62,9 @@ def test_second_change_in_a_period_is_refused(customer):
 
 @pytest.mark.usefixtures("receipt")
 def test_concurrent_changes_have_one_winner(customer):
-    with ThreadPoolExecutor(4) as executor:
-        responses = executor.map(customer.choose_prefecture, [1, 2, 3, 4])
+    responses = run_simultaneously(
+        *(partial(customer.choose_prefecture, code) for code in (1, 2, 3, 4))
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
 
@@ -75,7 +78,7 @@ def test_repeating_the_current_choice_is_not_a_change(customer):
 def test_renewal_allows_another_change(customer, app_store, clock):
     customer.choose_prefecture(27)
     clock.advance_time(PERIOD)
-    customer.verify_purchase("apple", app_store.buy(customer.id, "prefecture"))
+    customer.verify_purchase("apple", app_store.buy_plan(customer.id, "prefecture"))
 
     customer.choose_prefecture(13)
 
@@ -84,7 +87,7 @@ def test_renewal_allows_another_change(customer, app_store, clock):
 
 def test_refund_unlocks_the_choice(customer, app_store, receipt):
     customer.choose_prefecture(27)
-    app_store.refund()
+    app_store.refund_transaction()
 
     customer.verify_purchase("apple", receipt)
 
@@ -100,13 +103,13 @@ def test_replays_never_open_a_second_prefecture(customer, receipt):
 
 
 def test_purchase_without_a_choice_is_active_with_no_prefecture(customer, app_store):
-    response = customer.verify_purchase("apple", app_store.buy(customer.id, "prefecture"))
+    response = customer.verify_purchase("apple", app_store.buy_plan(customer.id, "prefecture"))
 
     assert (response.json()["status"], response.json()["prefectureCodes"]) == ("active", [])
 
 
 def test_first_choice_after_a_purchase_is_not_a_change(customer, app_store):
-    customer.verify_purchase("apple", app_store.buy(customer.id, "prefecture"))
+    customer.verify_purchase("apple", app_store.buy_plan(customer.id, "prefecture"))
 
     assert customer.choose_prefecture(13).json()["lockedUntil"] is None
     assert customer.list_open_stations() == ["tokyo"]

@@ -1,15 +1,19 @@
 import json
+from hashlib import sha256
 
 import pytest
-from hypothesis import given, strategies
+from hypothesis import given
+from hypothesis import strategies as st
 from pydantic import ValidationError
 
 from minoribi.billing.errors import InvalidReceiptError
 from minoribi.billing.settings import BillingSettings
 from minoribi.billing.stores import Store
 from minoribi.billing.verifiers import create_store_verifiers
-from tests.billing.customer import get_error
+from tests.billing.certificate_chain import serialize_key
+from tests.billing.mock_app_store import APP_APPLE_ID, BUNDLE_ID, ISSUER_ID, KEY_ID
 from tests.billing.mock_google_play import PACKAGE_NAME, create_service_account_key
+from tests.support.errors import get_error
 
 
 @pytest.fixture
@@ -48,20 +52,41 @@ def test_incomplete_settings_name_what_is_missing():
         BillingSettings(google_play_package_name=PACKAGE_NAME)
 
 
-def test_root_certificate_other_than_apples_is_refused(tmp_path, app_store):
-    certificate_path = tmp_path / "root.cer"
+@pytest.fixture
+def apple_settings(tmp_path, app_store, monkeypatch):
+    """Settings from the environment, with the mock's root certificate and API key."""
+    certificate_path, key_path = tmp_path / "root.cer", tmp_path / "key.p8"
     certificate_path.write_bytes(app_store.chain.root)
-    settings = BillingSettings(
-        apple_bundle_id="com.example.minoribi",
-        apple_app_id=1,
-        apple_issuer_id="issuer",
-        apple_key_id="key",
-        apple_private_key_file=certificate_path,
-        apple_root_certificate_file=certificate_path,
-    )
+    key_path.write_bytes(serialize_key(app_store.api_key))
+    monkeypatch.setenv("APPLE_BUNDLE_ID", BUNDLE_ID)
+    monkeypatch.setenv("APPLE_APP_ID", str(APP_APPLE_ID))
+    monkeypatch.setenv("APPLE_ISSUER_ID", ISSUER_ID)
+    monkeypatch.setenv("APPLE_KEY_ID", KEY_ID)
+    monkeypatch.setenv("APPLE_PRIVATE_KEY_FILE", str(key_path))
+    monkeypatch.setenv("APPLE_ROOT_CERTIFICATE_FILE", str(certificate_path))
+    return BillingSettings()
 
+
+def test_empty_variable_counts_as_unset(monkeypatch):
+    monkeypatch.setenv("APPLE_APP_ID", "")
+
+    assert BillingSettings().apple_app_id is None
+
+
+def test_root_certificate_other_than_apples_is_refused(apple_settings):
     with pytest.raises(ValueError, match="APPLE_ROOT_CERTIFICATE_FILE has SHA-256"):
-        create_store_verifiers(settings)
+        create_store_verifiers(apple_settings)
+
+
+def test_pinned_root_certificate_enables_the_app_store(apple_settings, app_store, monkeypatch):
+    fingerprint = sha256(app_store.chain.root).hexdigest()
+    monkeypatch.setattr("minoribi.billing.verifiers.APPLE_ROOT_SHA256", fingerprint)
+    app_store.buy_plan(None)
+
+    verifier = create_store_verifiers(apple_settings)[Store.APPLE]
+
+    # A notification uses every setting: a transaction alone does not carry the app's Apple ID.
+    assert verifier.verify_notification(app_store.create_notification("SUBSCRIBED")).is_entitled
 
 
 def test_service_account_file_enables_google_play(tmp_path, google_play):
@@ -73,11 +98,11 @@ def test_service_account_file_enables_google_play(tmp_path, google_play):
         )
     )
 
-    assert verifiers[Store.GOOGLE].verify_receipt(google_play.buy(None)).is_entitled
+    assert verifiers[Store.GOOGLE].verify_receipt(google_play.buy_plan(None)).is_entitled
 
 
 @pytest.mark.parametrize("store", Store)
-@given(receipt=strategies.text() | strategies.from_regex(r"[\w-]+\.[\w-]+\.[\w-]*", fullmatch=True))
+@given(receipt=st.text() | st.from_regex(r"[\w-]+\.[\w-]+\.[\w-]*", fullmatch=True))
 def test_arbitrary_text_is_an_invalid_receipt(store_verifiers, store, receipt):
     with pytest.raises(InvalidReceiptError):
         store_verifiers[store].verify_receipt(receipt)

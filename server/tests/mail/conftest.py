@@ -2,12 +2,6 @@ import pytest
 
 from minoribi.mail.settings import MailSettings
 from tests.support.smtp import SmtpSink
-from tests.support.worker_fixtures import (  # noqa: F401
-    redis_port,
-    redis_url,
-    start_process,
-    start_redis,
-)
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import pytest
 
-from minoribi.accounts.models import Language, LinkPurpose
+from minoribi.accounts.models import LinkPurpose
 from minoribi.mail.jobs import send_pending_mail
 from minoribi.mail.mailer import SmtpMailer
 from minoribi.mail.models import OutboxMail
@@ -110,8 +110,8 @@ def test_claimed_mail_is_sent_by_another_worker_only_after_its_lease(
 def test_concurrent_workers_send_each_mail_once(session, clock, job_context, mailer):
     emails = [f"grower{index:02}@example.com" for index in range(20)]
     for email in emails:
-        user = add_user(session, email)
-        add_outbox_mail(session, user.id, LinkPurpose.PASSWORD_RESET, Language.ENGLISH, clock.now)
+        add_user(session, email)
+        add_outbox_mail(session, email, LinkPurpose.PASSWORD_RESET, clock.now)
     session.commit()
 
     run_simultaneously(*[lambda: send_pending_mail(job_context)] * 4)

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 from pydantic import ValidationError
 
@@ -40,13 +42,35 @@ def test_message_has_a_text_part_and_then_an_html_part(smtp_sink, mail_settings)
 
 @pytest.mark.parametrize(
     ("reply", "expected_error"),
-    [("451 Try later", MailDeliveryError), ("550 No such user", RecipientRejectedError)],
+    [
+        ("451 Try later", MailDeliveryError),
+        ("550 No such user", RecipientRejectedError),
+        ("554 5.7.1 Relay access denied", MailDeliveryError),
+    ],
 )
 def test_refusal_is_classified_by_its_reply_code(smtp_sink, mail_settings, reply, expected_error):
     smtp_sink.recipient_reply = reply
 
     with pytest.raises(expected_error):
         SmtpMailer(mail_settings).send_message(MESSAGE)
+
+
+def test_refusal_of_the_content_does_not_quote_the_address(smtp_sink, mail_settings):
+    smtp_sink.data_reply = f"554 Message to {MESSAGE.recipient} was refused"
+
+    with pytest.raises(MailDeliveryError, match=r"^SMTP reply 554 to DATA$"):
+        SmtpMailer(mail_settings).send_message(MESSAGE)
+
+
+def test_internationalized_domain_is_sent_in_punycode(smtp_sink, mail_settings):
+    SmtpMailer(mail_settings).send_message(replace(MESSAGE, recipient="grower@例え.example.com"))
+
+    assert smtp_sink.messages[0]["To"] == "grower@xn--r8jz45g.example.com"
+
+
+def test_smtp_url_without_a_sender_is_refused():
+    with pytest.raises(ValidationError, match="MAIL_FROM"):
+        MailSettings(smtp_url="smtp://localhost", mail_from=None)
 
 
 def test_credentials_are_not_sent_without_tls(smtp_sink):

@@ -1,6 +1,5 @@
 """Runs the production worker as a process, with a private Redis and a local SMTP sink."""
 
-import os
 import socket
 import sys
 
@@ -8,11 +7,11 @@ import pytest
 from celery import Celery
 from sqlmodel import update
 
+from dev.processes import SERVER_DIRECTORY, build_environment, wait_until
 from minoribi.jobs.celery_queue import CeleryJobQueue
 from minoribi.jobs.settings import JobSettings
 from minoribi.mail.models import OutboxMail
 from tests.support.accounts import EMAIL, sign_up
-from tests.support.processes import SERVER_DIRECTORY, wait_until
 from tests.support.worker_fixtures import kill_process_group
 
 
@@ -23,10 +22,7 @@ def job_queue(redis_url):
 
 @pytest.fixture
 def start_worker(start_process, settings, redis_url, smtp_sink, tmp_path):
-    environment = os.environ | {
-        "DATABASE_URL": settings.database.libpq_url,
-        "SECRET_KEY": settings.accounts.secret_key.get_secret_value(),
-        "PUBLIC_URL": settings.accounts.public_url,
+    environment = build_environment(settings) | {
         "REDIS_URL": redis_url,
         "SMTP_URL": smtp_sink.url,
         "MAIL_FROM": "no-reply@example.com",

@@ -13,11 +13,6 @@ from tests.support.updates import connect_to_updates
 
 
 @pytest.fixture
-def user(session):
-    return add_user(session)
-
-
-@pytest.fixture
 def token(session, settings, user):
     return create_token(session, settings, user)
 

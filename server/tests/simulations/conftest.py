@@ -1,21 +1,20 @@
 import pytest
 
-from tests.support.accounts import add_user, create_auth_headers
 from tests.support.simulations import build_simulation
 
 
 @pytest.fixture
-def client(client, session, settings, stations):
+def client(client, auth_headers, stations):
     """A client that is signed in."""
-    client.headers.update(create_auth_headers(session, settings, add_user(session)))
+    client.headers.update(auth_headers)
     return client
 
 
 @pytest.fixture
-def saved(client):
+def saved_simulation(client):
     return client.post("/simulations", json=build_simulation()).json()
 
 
 @pytest.fixture
-def saved_path(saved):
-    return f"/simulations/{saved['id']}"
+def saved_path(saved_simulation):
+    return f"/simulations/{saved_simulation['id']}"

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.concurrency import run_simultaneously
+from tests.support.errors import get_error
 from tests.support.simulations import build_simulation
 
 ADVANCED_SETTINGS = {
@@ -25,8 +26,8 @@ def test_every_field_survives_a_save(client):
     assert client.get("/simulations").json()[0].items() >= draft.items()
 
 
-def test_omitted_settings_get_defaults(saved):
-    assert {field: saved[field] for field in ADVANCED_SETTINGS} == {
+def test_omitted_settings_get_defaults(saved_simulation):
+    assert {field: saved_simulation[field] for field in ADVANCED_SETTINGS} == {
         "baseMethod": "threshold",
         "baseC": None,
         "upperCutoffC": None,
@@ -39,7 +40,7 @@ def test_omitted_settings_get_defaults(saved):
     }
 
 
-def test_list_is_newest_first(client, clock, saved):
+def test_list_is_newest_first(client, clock, saved_simulation):
     clock.advance_time(timedelta(minutes=1))
     client.post("/simulations", json=build_simulation(name="Plot B"))
 
@@ -50,10 +51,10 @@ def test_locked_station_is_accepted(client):
     assert client.post("/simulations", json=build_simulation(stationId="osaka")).status_code == 201
 
 
-def test_repeated_create_does_not_undo_a_later_rename(client, saved, saved_path):
+def test_repeated_create_does_not_undo_a_later_rename(client, saved_simulation, saved_path):
     client.patch(saved_path, json={"name": "Renamed"})
 
-    response = client.post("/simulations", json=saved)
+    response = client.post("/simulations", json=saved_simulation)
 
     assert (response.status_code, response.json()["name"]) == (200, "Renamed")
 
@@ -67,12 +68,12 @@ def test_concurrent_identical_creates_store_one_row(client):
     assert len(client.get("/simulations").json()) == 1
 
 
-def test_update_changes_only_the_given_fields(client, clock, saved, saved_path):
+def test_update_changes_only_the_given_fields(client, clock, saved_simulation, saved_path):
     clock.advance_time(timedelta(hours=1))
 
     client.patch(saved_path, json={"name": "Plot B"})
 
-    expected = saved | {"name": "Plot B", "updatedAt": "2026-08-25T04:00:00Z"}
+    expected = saved_simulation | {"name": "Plot B", "updatedAt": "2026-08-25T04:00:00Z"}
     assert client.get("/simulations").json() == [expected]
 
 
@@ -104,14 +105,14 @@ def test_deleted_simulation_leaves_the_list(client, saved_path):
 
 
 @pytest.mark.parametrize("method", ["POST", "PATCH", "DELETE"])
-def test_deleted_id_stays_gone(client, saved, saved_path, method):
+def test_deleted_id_stays_gone(client, saved_simulation, saved_path, method):
     client.delete(saved_path)
 
     response = client.request(
-        method, "/simulations" if method == "POST" else saved_path, json=saved
+        method, "/simulations" if method == "POST" else saved_path, json=saved_simulation
     )
 
-    assert (response.status_code, response.json()["code"]) == (410, "simulation_deleted")
+    assert get_error(response) == (410, "simulation_deleted")
 
 
 def test_concurrent_deletes_succeed_once(client, saved_path):
@@ -120,9 +121,9 @@ def test_concurrent_deletes_succeed_once(client, saved_path):
     assert sorted(response.status_code for response in responses) == [204, 410, 410, 410]
 
 
-def test_simulation_beyond_the_limit_is_refused(client, saved, monkeypatch):
+def test_simulation_beyond_the_limit_is_refused(client, saved_simulation, monkeypatch):
     monkeypatch.setattr("minoribi.simulations.service.MAX_SIMULATIONS_PER_USER", 1)
 
     response = client.post("/simulations", json=build_simulation())
 
-    assert (response.status_code, response.json()["code"]) == (409, "simulation_limit_reached")
+    assert get_error(response) == (409, "simulation_limit_reached")

@@ -17,29 +17,33 @@ def test_list_requires_a_session(client):
     assert client.get("/simulations").status_code == 401
 
 
-def test_other_user_does_not_see_the_simulation(client, saved, other_headers):
+def test_other_user_does_not_see_the_simulation(client, saved_simulation, other_headers):
     assert client.get("/simulations", headers=other_headers).json() == []
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-def test_other_user_cannot_change_the_simulation(client, saved, saved_path, other_headers, method):
+def test_other_user_cannot_change_the_simulation(
+    client, saved_simulation, saved_path, other_headers, method
+):
     response = client.request(method, saved_path, json={"name": "Taken"}, headers=other_headers)
 
     assert response.status_code == 404
-    assert client.get("/simulations").json() == [saved]
+    assert client.get("/simulations").json() == [saved_simulation]
 
 
-def test_reused_id_creates_a_separate_simulation(client, saved, other_headers):
-    response = client.post("/simulations", json=saved | {"name": "Other"}, headers=other_headers)
+def test_reused_id_creates_a_separate_simulation(client, saved_simulation, other_headers):
+    response = client.post(
+        "/simulations", json=saved_simulation | {"name": "Other"}, headers=other_headers
+    )
 
     assert response.json()["name"] == "Other"
-    assert client.get("/simulations").json() == [saved]
+    assert client.get("/simulations").json() == [saved_simulation]
 
 
 def test_deleting_a_reused_id_leaves_the_original_editable(
-    client, saved, saved_path, other_headers
+    client, saved_simulation, saved_path, other_headers
 ):
-    client.post("/simulations", json=saved, headers=other_headers)
+    client.post("/simulations", json=saved_simulation, headers=other_headers)
     client.delete(saved_path, headers=other_headers)
 
     assert client.patch(saved_path, json={"name": "Plot B"}).status_code == 200

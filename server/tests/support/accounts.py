@@ -9,6 +9,7 @@ from tests.support.fakes import START_TIME
 
 EMAIL = "grower@example.com"
 PASSWORD = "correct horse"
+OPERATOR_TOKEN = "operator-token-for-tests"
 
 
 def add_user(session, email=EMAIL, **fields):

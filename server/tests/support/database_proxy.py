@@ -5,8 +5,8 @@ from threading import Thread
 import psycopg
 from pydantic import SecretStr
 
+from dev.processes import find_free_port
 from minoribi.database import DatabaseSettings
-from tests.support.processes import find_free_port
 
 
 class DatabaseProxy:
@@ -21,12 +21,12 @@ class DatabaseProxy:
         url = url.difference_update_query(["host", "port"])
         self.settings = DatabaseSettings(database_url=SecretStr(url.render_as_string(False)))
 
-    def start(self):
+    def start_forwarding(self):
         listener = socket.create_server(("127.0.0.1", self._port))
         self._sockets.append(listener)
         Thread(target=self._accept_connections, args=(listener,), daemon=True).start()
 
-    def stop(self):
+    def stop_forwarding(self):
         while self._sockets:
             open_socket = self._sockets.pop(0)
             with suppress(OSError):

@@ -1,7 +1,10 @@
 from datetime import UTC, datetime
 
+from minoribi.clock import to_japan_date
+
 # 12:00 on 25 August 2026 in Japan.
 START_TIME = datetime(2026, 8, 25, 3, tzinfo=UTC)
+TODAY = to_japan_date(START_TIME)
 
 
 class FakeClock:

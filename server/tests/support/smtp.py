@@ -4,7 +4,7 @@ from threading import Event
 
 from aiosmtpd.controller import Controller
 
-from tests.support.processes import find_free_port
+from dev.processes import find_free_port
 
 
 class SmtpSink:
@@ -15,6 +15,7 @@ class SmtpSink:
         self.url = f"smtp://127.0.0.1:{self.port}"
         self.messages = []
         self.recipient_reply = "250 OK"
+        self.data_reply = "250 OK"
         self.should_hang_once = False
         self.is_hanging = Event()
         self._controller = None
@@ -39,4 +40,4 @@ class SmtpSink:
             self.is_hanging.set()
             await asyncio.Event().wait()
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+        return self.data_reply

@@ -9,7 +9,7 @@ import pytest
 from redis import ConnectionError as RedisConnectionError
 from redis import Redis
 
-from tests.support.processes import find_free_port, wait_until
+from dev.processes import find_free_port, wait_until
 
 
 def kill_process_group(process):

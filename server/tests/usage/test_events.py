@@ -1,18 +1,14 @@
+from dataclasses import replace
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 from sqlmodel import select
 
-from minoribi.accounts.rate_limits import RateLimit
 from minoribi.usage.jobs import delete_expired_events
 from minoribi.usage.models import UsageEventRecord
+from minoribi.usage.router import BATCH_RATE_LIMIT
 from tests.support.accounts import add_user, create_auth_headers
-
-
-def build_event(**overrides):
-    event = {"id": str(uuid4()), "name": "simulation_run", "at": "2026-08-25T02:00:00Z"}
-    return event | overrides
+from tests.support.usage import build_event
 
 
 def post_events(client, *events, headers=None):
@@ -57,7 +53,7 @@ def test_batch_of_more_than_50_events_is_refused(client):
 
 
 def test_batches_are_rate_limited(client, monkeypatch):
-    limit = RateLimit("usage_events", max_attempt_count=1, window=timedelta(hours=1))
+    limit = replace(BATCH_RATE_LIMIT, max_attempt_count=1)
     monkeypatch.setattr("minoribi.usage.router.BATCH_RATE_LIMIT", limit)
 
     assert [post_events(client, build_event()).status_code for _ in range(2)] == [204, 429]

@@ -5,6 +5,7 @@ import pytest
 from minoribi.billing.products import Scope
 from minoribi.billing.service import grant_entitlement
 from tests.support.accounts import add_user, build_auth_headers, create_auth_headers
+from tests.support.errors import get_error
 from tests.support.fakes import START_TIME
 from tests.support.weather import add_normals
 
@@ -41,13 +42,13 @@ def test_anonymous_caller_reads_the_trial_station(request_station):
 def test_other_stations_are_locked_for_an_anonymous_caller(request_station):
     response = request_station("tokyo")
 
-    assert (response.status_code, response.json()["code"]) == (403, "station_locked")
+    assert get_error(response) == (403, "station_locked")
 
 
 def test_unknown_station_is_not_found(request_station):
     response = request_station("atlantis")
 
-    assert (response.status_code, response.json()["code"]) == (404, "station_not_found")
+    assert get_error(response) == (404, "station_not_found")
 
 
 def test_prefecture_plan_opens_only_its_prefecture(request_station, create_subscriber):
@@ -89,4 +90,4 @@ def test_revoked_token_is_refused_even_for_the_trial_station(
 def test_malformed_token_is_refused(request_station):
     response = request_station("yokohama", build_auth_headers("malformed"))
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_token")
+    assert get_error(response) == (401, "invalid_token")

@@ -6,6 +6,7 @@ from hypothesis import strategies as st
 from sqlmodel import delete
 
 from minoribi.weather.models import DailyObservation
+from tests.support.errors import get_error
 from tests.support.weather import add_normals, add_observation
 
 pytestmark = pytest.mark.usefixtures("stations")
@@ -126,4 +127,4 @@ def test_absent_or_incomplete_normals_are_reported_as_missing(client, session, s
 
     response = get_normals(client)
 
-    assert (response.status_code, response.json()["code"]) == (404, "normals_missing")
+    assert get_error(response) == (404, "normals_missing")

@@ -48,6 +48,7 @@ body {
     sans-serif;
   line-break: strict;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 header {
@@ -137,6 +138,7 @@ a {
 .status {
   padding: 36px 24px;
   text-align: center;
+  word-break: auto-phrase;
 }
 
 .status svg {

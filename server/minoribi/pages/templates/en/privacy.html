@@ -13,7 +13,7 @@
   <dt>Crash reports</dt>
   <dd>The error, device model, operating system, an installation identifier and your user ID: to fix faults.</dd>
   <dt>Connection records</dt>
-  <dd>Your IP address and time of access: to investigate outages and prevent unauthorised sign-ins.</dd>
+  <dd>Your IP address and time of access: to investigate outages and prevent unauthorised sign-ins. The addresses you signed in from are kept as irreversible hashes for 180 days.</dd>
 </dl>
 
 <h2>2. Location and notifications</h2>

@@ -11,7 +11,7 @@
 
 <h2>4. Paid plans</h2>
 <ol>
-  <li>The prefecture plan opens the stations of one prefecture, which you can change once in each subscription period. The all-prefecture plan opens every station.</li>
+  <li>The prefecture plan unlocks the stations of one prefecture, which you can change once in each subscription period. The all-prefecture plan unlocks every station.</li>
   <li>Plans are App Store or Google Play subscriptions. The price and period are shown before you buy, and a plan renews automatically until you cancel it.</li>
   <li>Cancel in the store’s settings at least 24 hours before renewal. Deleting the app or your account does not cancel a plan. Refunds follow the store’s rules.</li>
   <li>After a plan ends, you can still view the last result of each saved simulation.</li>
