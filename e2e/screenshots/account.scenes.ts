@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import type { Route } from '@playwright/test';
 
 import { API_URL } from '../support/addresses';
-import { createClientHeaders, TEST_PASSWORD } from '../support/device';
-import { fillCredentials } from '../support/signIn';
+import { buyPrefecturePlan, createCustomer, openPlans } from '../support/plans';
+import { getCard, Grower, renameSimulation } from '../support/savedSimulations';
+import { fillCredentials, submitSignIn } from '../support/signIn';
 import { defineScene } from './scene';
 
 defineScene('sign-in and sign-up', async (app, capture) => {
@@ -10,6 +11,8 @@ defineScene('sign-in and sign-up', async (app, capture) => {
   await app.open({ start: 'welcome' });
   await app.press(translate('welcome.signIn'));
   await capture('sign-in');
+  await app.press(translate('account.signIn.submit'));
+  await capture('sign-in-required');
 
   await fillCredentials(app, 'grower@example.com', 'wrong password');
   await app.press(translate('account.signIn.submit'));
@@ -21,6 +24,24 @@ defineScene('sign-in and sign-up', async (app, capture) => {
   await fillCredentials(app, 'grower@example.com', 'short');
   await app.page.keyboard.press('Enter');
   await capture('sign-up-invalid');
+
+  await fillCredentials(app, 'tokyo@example.com');
+  await app.press(translate('account.signUp.submit'));
+  await app.getText(translate('account.errors.emailTaken')).waitFor();
+  await capture('sign-up-taken');
+});
+
+defineScene('sign-in without a response', async (app, capture) => {
+  const pendingRoute = new Promise<Route>(
+    (resolve) => void app.page.route('**/auth/signin', resolve),
+  );
+  await app.open({ start: 'welcome' });
+  await app.press(app.translate('welcome.signIn'));
+  await submitSignIn(app, 'grower@example.com');
+  await capture('sign-in-pending');
+  await (await pendingRoute).abort();
+  await app.page.getByRole('alert').waitFor();
+  await capture('sign-in-offline');
 });
 
 defineScene('password reset', async (app, capture) => {
@@ -63,21 +84,51 @@ defineScene('account with a plan', async (app, capture) => {
   await app.press(translate('account.delete.action'));
   await app.fill(translate('account.delete.emailLabel'), 'tokyo@example.com');
   await capture('account-delete');
+  await app.press(translate('common.cancel'));
+
+  await app.press(translate('account.signOut.action'));
+  await app.getControl(translate('account.signOut.confirm')).last().click();
+  await app.getText(translate('account.sessionEnded.signedOut')).waitFor();
+  await capture('welcome-signed-out');
+});
+
+defineScene('account after its plan has expired', async (app, capture) => {
+  await app.open({ email: 'expired@example.com' });
+  await app.press(app.translate('home.account'));
+  await capture('account-expired');
+});
+
+defineScene('deletion of an account with a subscription', async (app, capture) => {
+  const { translate } = app;
+  await app.open({ email: (await createCustomer(app)).email });
+  await openPlans(app);
+  await buyPrefecturePlan(app);
+  await app.press(translate('common.done'));
+  await app.press(translate('home.account'));
+  await app.press(translate('account.delete.action'));
+  await app.fill(translate('account.delete.emailLabel'), 'other@example.com');
+  await capture('account-delete-subscribed');
+});
+
+defineScene('sign-out with unsent changes', async (app, capture) => {
+  const grower = await Grower.signUp(app, [{ name: 'Plot A' }]);
+  await app.open({ email: grower.email });
+  await getCard(app, 'Plot A').waitFor();
+  await app.page.route('**/simulations/*', (route) => route.abort());
+  await renameSimulation(app, 'Plot A', 'Plot B');
+  await app.press(app.translate('home.account'));
+  await app.press(app.translate('account.signOut.action'));
+  await capture('account-sign-out-unsent');
 });
 
 defineScene('account with an unconfirmed address', async (app, capture) => {
-  const email = `grower-${randomUUID()}@example.com`;
-  await app.page.request.post(`${API_URL}/auth/signup`, {
-    headers: createClientHeaders(),
-    data: { email, password: TEST_PASSWORD },
-  });
-  await app.open({ email });
+  await app.open({ email: (await createCustomer(app)).email });
   await app.press(app.translate('home.account'));
   await capture('account-unconfirmed');
 });
 
 defineScene('web pages', async (app, capture) => {
-  const paths = ['legal/privacy', 'legal/delete-account', 'auth/reset-password'];
+  const paths = ['legal/terms', 'legal/privacy', 'legal/delete-account', 'auth/reset-password'];
   for (const pagePath of paths) {
     await app.page.goto(`${API_URL}/${pagePath}?lang=${app.language}`);
     await capture(`page-${pagePath.replace('/', '-')}`);

@@ -10,6 +10,7 @@ import {
   pressOsakaStation,
 } from '../support/plans';
 import { defineScene } from './scene';
+import { fulfillWithError } from './sceneSetup';
 
 async function openAsNewCustomer(app: Device) {
   await app.open({ email: (await createCustomer(app)).email });
@@ -107,4 +108,16 @@ defineScene("the other store's subscription without a prefecture", async (app, c
   await app.open({ email: 'no-plan@example.com' });
   await pressOsakaStation(app);
   await capture('plans-other-store');
+});
+
+defineScene('a subscription whose prefecture fails to load', async (app, capture) => {
+  await openAsNewCustomer(app);
+  await openPlans(app);
+  await buyPrefecturePlan(app);
+  await app.press(app.translate('common.done'));
+  await app.page.route('**/prefecture-choice', (route) => fulfillWithError(route));
+  await app.page.reload();
+  await openPlans(app);
+  await app.getControl(app.translate('common.retry')).waitFor();
+  await capture('plans-prefecture-failed');
 });
