@@ -21,8 +21,8 @@ interface TextVariantStyle {
 
 export const TEXT_VARIANTS = {
   hero: { fontRole: 'display', fontSize: 44, lineHeight: 54, maxFontScale: 1.4 },
-  headline: { fontRole: 'display', fontSize: 28, lineHeight: 38, maxFontScale: 1.7 },
-  title: { fontRole: 'display', fontSize: 21, lineHeight: 28, maxFontScale: 2 },
+  headline: { fontRole: 'display', fontSize: 28, lineHeight: 36, maxFontScale: 1.5 },
+  title: { fontRole: 'display', fontSize: 21, lineHeight: 28, maxFontScale: 1.8 },
   statistic: { fontRole: 'display', fontSize: 20, lineHeight: 26, maxFontScale: 2 },
   heading: { fontRole: 'strong', fontSize: 16, lineHeight: 22, maxFontScale: 2 },
   body: { fontRole: 'regular', fontSize: 15, lineHeight: 22, maxFontScale: 2 },

@@ -57,7 +57,7 @@ test('an account lives from sign-up to deletion, on two phones', async ({
     await app.press('Sign in / Sign up');
     await submitSignUp(app, email);
     await app.press('Account');
-    await expect(app.getText('Your e-mail is not confirmed')).toBeVisible();
+    await expect(app.getText('Confirm your e-mail address')).toBeVisible();
     await app.press('Back');
   });
 
@@ -68,7 +68,7 @@ test('an account lives from sign-up to deletion, on two phones', async ({
     await expect(mailClient.getText('Your address is confirmed')).toBeVisible();
     await app.press('Account');
     await expect(app.getText(email).first()).toBeVisible();
-    await expect(app.getText('Your e-mail is not confirmed')).toBeHidden();
+    await expect(app.getText('Confirm your e-mail address')).toBeHidden();
     await app.press('Back');
   });
 

@@ -34,6 +34,33 @@ describe('summary', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('says when an expired plan ended', async () => {
+    await openAccount({
+      email: TEST_EMAILS.all,
+      arrange: ({ api }) =>
+        api.setEntitlement(TEST_EMAILS.all, {
+          status: 'expired',
+          expiresAt: '2026-04-01T03:00:00Z',
+        }),
+    });
+
+    expect(screen.getByText('ended 1 Apr 2026')).toBeOnTheScreen();
+  });
+
+  test('omits the expiry date of a refunded plan', async () => {
+    await openAccount({
+      email: TEST_EMAILS.all,
+      arrange: ({ api }) =>
+        api.setEntitlement(TEST_EMAILS.all, {
+          status: 'revoked',
+          expiresAt: '2027-04-01T03:00:00Z',
+        }),
+    });
+
+    expect(screen.getByText('Refunded')).toBeOnTheScreen();
+    expect(screen.queryByText(/1 Apr 2027/)).toBeNull();
+  });
+
   test('offers a trial visitor sign-in instead of sign-out and deletion', async () => {
     await openAccount();
 
@@ -111,7 +138,7 @@ describe('an unconfirmed address', () => {
 
     await app.setAppState('active');
 
-    expect(screen.queryByText('Your e-mail is not confirmed')).toBeNull();
+    expect(screen.queryByText('Confirm your e-mail address')).toBeNull();
   });
 });
 
@@ -162,7 +189,7 @@ describe('deletion', () => {
 
     await press('Open store subscriptions');
 
-    expect(screen.getByText(/A subscription does not stop by itself/)).toBeOnTheScreen();
+    expect(screen.getByText(/Deleting doesn’t end a subscription/)).toBeOnTheScreen();
     expect(openUrl).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');
   });
 });

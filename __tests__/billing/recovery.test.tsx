@@ -79,7 +79,7 @@ describe('a payment that the server has not confirmed', () => {
 
     await press('Check again');
 
-    expect(screen.getByText(/^This purchase could not be verified/)).toBeVisible();
+    expect(screen.getByText(/^This purchase couldn’t be verified/)).toBeVisible();
   });
 });
 
@@ -103,7 +103,7 @@ describe('a pending purchase', () => {
   test('can be left for another purchase', async () => {
     await startPendingPurchase();
 
-    await press('Back to the plans');
+    await press('Back to plans');
 
     expect(screen.getByRole('button', { name: BUY_PREFECTURE_PLAN })).toBeEnabled();
   });
@@ -180,6 +180,6 @@ describe('Restore purchases', () => {
 
     await press('Restore purchases');
 
-    expect(screen.getByText(/App Store account could not be reached/)).toBeVisible();
+    expect(screen.getByText(/App Store account couldn’t be reached/)).toBeVisible();
   });
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 
 import { press } from '../support/renderApp';
 import {
@@ -10,6 +10,9 @@ import {
   subscribeToTokyo,
 } from './plansScreen';
 
+// Jest's default font scale is 2, at which the plan's details take a line each.
+beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
+
 async function changeToOsaka() {
   await press('Change to Osaka');
   await press('Change');
@@ -19,6 +22,21 @@ test('shows the prefecture and the expiry date in Japan', async () => {
   await openPlans({ arrange: subscribeToTokyo() });
 
   expect(screen.getByText('Tokyo · until 1 Apr 2027')).toBeVisible();
+});
+
+test('loads the prefecture on Retry after a failure', async () => {
+  const app = await openPlans({
+    arrange(device) {
+      subscribeToTokyo()(device);
+      device.api.failRoute('GET /prefecture-choice');
+    },
+  });
+  expect(screen.getByText('Couldn’t load prefectures')).toBeVisible();
+  app.api.restoreRoute('GET /prefecture-choice');
+
+  await press('Retry');
+
+  expect(screen.getByRole('button', { name: /^Prefecture, Tokyo/ })).toBeVisible();
 });
 
 test("opens the store's subscription settings", async () => {

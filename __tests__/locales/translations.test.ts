@@ -25,7 +25,7 @@ test('each English text has the placeholders of its Japanese source', () => {
 test.each([
   ['en', 1, '1 station'],
   ['en', 2, '2 stations'],
-  ['ja', 1, '1 地点'],
+  ['ja', 1, '1地点'],
 ])('in %s, a count of %d reads "%s"', (language, count, expected) => {
   expect(createTranslate(language)('stations.stationCount', { count })).toBe(expected);
 });

@@ -125,7 +125,7 @@ describe('search', () => {
 
     await search('zzz');
 
-    expect(screen.getByText('No station found')).toBeOnTheScreen();
+    expect(screen.getByText('No stations found')).toBeOnTheScreen();
   });
 });
 

@@ -8,6 +8,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { ToastProvider } from '@/components/ui/ToastProvider';
+import { FONT_FAMILIES } from '@/constants/typography';
 import { useToast } from '@/hooks/useToast';
 
 beforeEach(() => jest.useFakeTimers());
@@ -25,6 +26,12 @@ test("a field's error is announced to the screen reader", () => {
   render(<TextField label="Base" value="-2" error="Too low" />);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Too low');
+});
+
+test('an e-mail field shows its value in the Latin font', () => {
+  render(<TextField label="E-mail" inputMode="email" value="grower@example.com" />);
+
+  expect(screen.getByLabelText('E-mail')).toHaveStyle({ fontFamily: FONT_FAMILIES.strong });
 });
 
 test('a password is hidden until its toggle is pressed', () => {

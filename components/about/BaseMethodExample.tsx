@@ -22,14 +22,14 @@ const METHODS = [
 export function BaseMethodExample() {
   const styles = useStyles();
   const { translate } = useTranslation();
-  const { formatNumber, joinDetails } = useFormatters();
+  const { formatNumber } = useFormatters();
 
   return (
     <View style={styles.box}>
       <AppText variant="secondary" color="muted" style={styles.caption}>
         {translate('about.guide.base.example', {
           base: BASE_C,
-          means: joinDetails(MEANS_C.map(String)),
+          means: MEANS_C.join(translate('about.guide.base.listSeparator')),
         })}
       </AppText>
       {METHODS.map(({ labelKey, ...rule }) => {

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 interface GuideSectionProps {
   icon: LucideIcon;
@@ -15,15 +16,16 @@ interface GuideSectionProps {
 }
 
 export function GuideSection({ icon, title, body, children }: GuideSectionProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconCircle icon={icon} size={36} />
+        {!isLargeText && <IconCircle icon={icon} size={36} />}
         <AppText role="heading" variant="heading" style={styles.title}>
           {title}
         </AppText>
       </View>
-      {body !== undefined && <AppText style={styles.body}>{body}</AppText>}
+      {body !== undefined && <AppText>{body}</AppText>}
       {children}
     </Card>
   );
@@ -33,5 +35,4 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.gap },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   title: { flex: 1 },
-  body: { lineHeight: 24 },
 });

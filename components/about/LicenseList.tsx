@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import licenses from '@/assets/licenses.json';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -17,6 +18,12 @@ export function LicenseList() {
   const { translate } = useTranslation();
   const contentPadding = useContentPadding();
   const [openPackage, setOpenPackage] = useState<LicensedPackage | null>(null);
+  const closeSheet = () => setOpenPackage(null);
+
+  function listParagraphs({ textIndex, license }: LicensedPackage): string[] {
+    const text = licenses.texts[textIndex] || translate('about.licenses.noText', { license });
+    return text.split('\n\n');
+  }
 
   return (
     <>
@@ -44,12 +51,22 @@ export function LicenseList() {
           isVisible
           title={openPackage.name}
           message={openPackage.copyright || undefined}
-          onClose={() => setOpenPackage(null)}
+          onClose={closeSheet}
+          footer={
+            <Button
+              variant="secondary"
+              isCompact
+              label={translate('common.close')}
+              onPress={closeSheet}
+            />
+          }
         >
-          <AppText variant="secondary">
-            {licenses.texts[openPackage.textIndex] ||
-              translate('about.licenses.noText', { license: openPackage.license })}
-          </AppText>
+          {/* iOS draws nothing for a single text that is taller than its texture limit. */}
+          {listParagraphs(openPackage).map((paragraph, index) => (
+            <AppText key={index} variant="secondary">
+              {paragraph}
+            </AppText>
+          ))}
         </Sheet>
       )}
     </>

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { CurrentPlanCard } from '@/components/plans/CurrentPlanCard';
+import { PlanHeroCard } from '@/components/plans/PlanHeroCard';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { HeroCard } from '@/components/ui/HeroCard';
 import { SPACING } from '@/constants/theme';
 import { useAccess } from '@/hooks/useAccess';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -19,13 +19,10 @@ export function AccountSummaryCard() {
     return <CurrentPlanCard entitlement={entitlement} caption={user.email} />;
 
   return (
-    <HeroCard style={styles.card}>
-      <AppText variant="secondaryStrong" color="onAccent">
-        {user?.email ?? translate('account.trial.visitorCaption')}
-      </AppText>
-      <AppText role="heading" variant="headline" color="onAccent">
-        {translate('account.trial.title')}
-      </AppText>
+    <PlanHeroCard
+      caption={user?.email ?? translate('account.trial.visitorCaption')}
+      planName={translate('account.trial.title')}
+    >
       <AppText variant="secondary" color="onAccent">
         {translate(user ? 'account.trial.noPlanMessage' : 'account.trial.visitorMessage')}
       </AppText>
@@ -37,11 +34,10 @@ export function AccountSummaryCard() {
           style={styles.button}
         />
       )}
-    </HeroCard>
+    </PlanHeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.tight, paddingVertical: 18 },
   button: { marginTop: SPACING.gap },
 });

@@ -36,6 +36,7 @@ export function describeCredentialError(
 }
 
 export function describeRequestError(translate: Translate, error: ApiError): string {
+  if (error.code === 'sign_in_restricted') return translate('account.errors.signInRestricted');
   return error.code === 'rate_limited' && error.retryAfterSeconds !== null
     ? translate('account.errors.rateLimited', { count: Math.ceil(error.retryAfterSeconds / 60) })
     : translate(getErrorKey(error.code));

@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { HeroCard } from '@/components/ui/HeroCard';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePlanTexts } from '@/hooks/usePlanTexts';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Entitlement } from '@/services/api/generated';
+
+import { PlanHeroCard } from './PlanHeroCard';
 
 interface CurrentPlanCardProps {
   entitlement: Entitlement;
@@ -18,39 +20,40 @@ export function CurrentPlanCard({ entitlement, caption }: CurrentPlanCardProps) 
   const { translate } = useTranslation();
   const { joinDetails } = useFormatters();
   const { formatPlanDate, getPrefectureName } = usePlanTexts();
+  const isLargeText = useIsLargeText();
   const { scope, status, prefectureCodes, expiresAt } = entitlement;
+  const isActive = status === 'active';
+  const dateKey = isActive ? 'plans.current.until' : 'plans.current.endedOn';
   const details = [
     ...(scope === 'prefecture' && prefectureCodes.length === 0
       ? [translate('plans.current.noPrefecture')]
       : prefectureCodes.map(getPrefectureName)),
-    translate('plans.current.until', { date: formatPlanDate(expiresAt) }),
-  ];
+    // A refund ends the plan before `expiresAt`.
+    status === 'revoked' ? '' : translate(dateKey, { date: formatPlanDate(expiresAt) }),
+  ].filter(Boolean);
 
   return (
-    <HeroCard style={styles.card}>
-      <AppText variant="secondaryStrong" color="onAccent">
-        {caption}
-      </AppText>
-      <AppText role="heading" variant="headline" color="onAccent">
-        {translate(`plans.names.${scope}`)}
-      </AppText>
+    <PlanHeroCard caption={caption} planName={translate(`plans.names.${scope}`)}>
       <View style={styles.status}>
-        <Badge tone="hero" label={translate(`plans.current.statuses.${status}`)} />
+        <Badge
+          tone={isActive ? 'hero' : 'danger'}
+          label={translate(`plans.current.statuses.${status}`)}
+        />
         <AppText variant="secondary" color="onAccent" style={styles.details}>
-          {joinDetails(details.filter(Boolean))}
+          {isLargeText ? details.join('\n') : joinDetails(details)}
         </AppText>
       </View>
-    </HeroCard>
+    </PlanHeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.tight, paddingVertical: 18 },
   status: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.small,
     marginTop: SPACING.tight,
   },
-  details: { flex: 1 },
+  details: { flexShrink: 1 },
 });

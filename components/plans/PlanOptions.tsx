@@ -5,7 +5,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { LoadStateView } from '@/components/ui/LoadStateView';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import type { PlanOffer } from '@/hooks/usePlanOffer';
 import { usePlanTexts } from '@/hooks/usePlanTexts';
@@ -14,24 +13,32 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 import { PlanCard } from './PlanCard';
 import { PrefectureField } from './PrefectureField';
+import { PrefectureLoadError } from './PrefectureLoadError';
 
 export function PlanOptions({ offer }: { offer: PlanOffer }) {
   const { translate } = useTranslation();
   const { storeName } = usePlanTexts();
   const catalogState = useStationCatalog();
-  const prefectureField =
-    catalogState.status === 'ready' ? (
-      <PrefectureField
-        label={translate('plans.prefecture.label')}
-        value={offer.prefectureCode}
-        onChange={offer.selectPrefecture}
-      />
-    ) : (
-      <LoadStateView
-        state={catalogState}
-        skeleton={<Skeleton height={SIZES.field} radius={RADII.field} />}
+  function renderPrefectureField() {
+    if (catalogState.status === 'loading')
+      return <Skeleton height={SIZES.field} radius={RADII.field} />;
+    if (catalogState.status === 'ready') {
+      return (
+        <PrefectureField
+          label={translate('plans.prefecture.label')}
+          value={offer.prefectureCode}
+          onChange={offer.selectPrefecture}
+        />
+      );
+    }
+    return (
+      <PrefectureLoadError
+        errorCode={catalogState.status === 'error' ? catalogState.error.code : 'offline'}
+        isRetrying={catalogState.isFetching}
+        onRetry={() => void catalogState.retry()}
       />
     );
+  }
 
   return (
     <>
@@ -54,7 +61,7 @@ export function PlanOptions({ offer }: { offer: PlanOffer }) {
             isSelected={planId === offer.selectedPlanId}
             onSelect={() => offer.selectPlan(planId)}
           >
-            {planId === 'prefecture' && planId === offer.selectedPlanId && prefectureField}
+            {planId === 'prefecture' && planId === offer.selectedPlanId && renderPrefectureField()}
           </PlanCard>
         ))}
       </View>

@@ -14,7 +14,8 @@ import { chooseStation } from '@/store/sessionThunks';
 
 import { OutcomeNote } from './OutcomeNote';
 
-const STATION_PICKER_ROUTES = ['StationPicker', 'RegionStations', 'Plans'];
+/** The screens between a locked station's tap and its purchase. */
+const STATION_CHOICE_ROUTES = ['StationPicker', 'RegionStations', 'Plans'];
 
 interface PlansFooterProps {
   offer: PlanOffer;
@@ -39,7 +40,7 @@ export function PlansFooter({ offer, outcome, unlockedStation, isComplete }: Pla
     const routeNames = navigation.getState().routes.map((route) => route.name);
     const popCount = routeNames
       .reverse()
-      .findIndex((name) => !STATION_PICKER_ROUTES.includes(name));
+      .findIndex((name) => !STATION_CHOICE_ROUTES.includes(name));
     dispatch(chooseStation(station.id));
     navigation.pop(popCount);
   }

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { LeadingIcon } from '@/components/ui/LeadingIcon';
 import { SPACING } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -12,12 +12,12 @@ export function PlansIntro() {
   const { translate } = useTranslation();
   return (
     <View style={styles.intro}>
-      <AppText role="heading" variant="headline">
+      <AppText role="heading" variant="headline" style={styles.headline}>
         {translate('plans.headline')}
       </AppText>
       {BENEFITS.map((benefit) => (
         <View key={benefit} style={styles.benefit}>
-          <Icon icon={Check} size={18} color="accentText" />
+          <LeadingIcon textVariant="body" icon={Check} size={18} color="accentText" />
           <AppText style={styles.benefitText}>{translate(`plans.benefits.${benefit}`)}</AppText>
         </View>
       ))}
@@ -27,6 +27,7 @@ export function PlansIntro() {
 
 const styles = StyleSheet.create({
   intro: { gap: 6, padding: SPACING.tight },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
+  headline: { marginBottom: SPACING.tight },
+  benefit: { flexDirection: 'row', gap: SPACING.small },
   benefitText: { flex: 1 },
 });

@@ -36,6 +36,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.small,
     paddingHorizontal: SPACING.tight,
+    paddingTop: 2,
+    paddingBottom: SPACING.tight,
   },
   link: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
 });

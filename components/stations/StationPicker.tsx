@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { CachedAtLabel } from '@/components/ui/CachedAtLabel';
 import { LoadStateView } from '@/components/ui/LoadStateView';
 import { Screen } from '@/components/ui/Screen';
-import { SPACING } from '@/constants/theme';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useAccess } from '@/hooks/useAccess';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useRedux';
@@ -54,7 +55,12 @@ export function StationPicker({ regionId, selectedStationId }: StationPickerProp
       <Screen {...frameProps}>
         <LoadStateView
           state={catalogState}
-          skeleton={<StationListSkeleton />}
+          skeleton={
+            <>
+              <Skeleton height={SIZES.touchTarget} radius={RADII.pill} />
+              <StationListSkeleton />
+            </>
+          }
           offlineMessage={translate('stations.offlineMessage')}
         />
       </Screen>

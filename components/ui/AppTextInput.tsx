@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES, getFontFamily, TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
@@ -12,11 +12,13 @@ export interface AppTextInputProps extends TextInputProps {
 function getInputFontFamily({
   value,
   placeholder = '',
+  inputMode,
   keyboardType,
   secureTextEntry,
 }: AppTextInputProps): string {
   // Free text keeps one font, because restyling an input can interrupt a kana-to-kanji conversion.
-  if (!keyboardType && !secureTextEntry) return FONT_FAMILIES.japaneseRegular;
+  const isFreeText = !inputMode && !keyboardType && !secureTextEntry;
+  if (isFreeText) return FONT_FAMILIES.japaneseRegular;
   return value === '' ? getFontFamily('regular', placeholder) : getFontFamily('strong', value);
 }
 
@@ -28,6 +30,8 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
     <TextInput
       placeholderTextColor={colors.muted}
       cursorColor={colors.accentText}
+      // iOS colours the caret from `selectionColor`; Android would fill a selection with it.
+      selectionColor={Platform.OS === 'ios' ? colors.accentText : undefined}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={TEXT_VARIANTS.heading.maxFontScale}
       {...inputProps}

@@ -28,7 +28,9 @@ export function Badge({ label, tone = 'neutral', style }: BadgeProps) {
   const { colors } = useTheme();
   const { fill, content } = TONE_COLORS[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[fill] }, style]}>
+    <View
+      style={[styles.badge, { backgroundColor: colors[fill], borderColor: colors.border }, style]}
+    >
       <AppText variant="captionStrong" color={content} maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
@@ -37,5 +39,6 @@ export function Badge({ label, tone = 'neutral', style }: BadgeProps) {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 10, paddingVertical: 4, borderRadius: RADII.pill },
+  // The border separates a neutral badge from the corner glow, which can match its fill.
+  badge: { paddingHorizontal: 9, paddingVertical: 3, borderWidth: 1, borderRadius: RADII.pill },
 });

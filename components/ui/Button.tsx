@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { type ColorName, RADII, SIZES, SPACING } from '@/constants/theme';
+import { type ColorName, SIZES, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { playImpactHaptic } from '@/utils/haptics';
 
@@ -71,6 +71,7 @@ export function Button({
         styles.button,
         { minHeight: isCompact || variant === 'text' ? SIZES.touchTarget : SIZES.button },
         isCompact && styles.compact,
+        variant === 'text' && styles.textOnly,
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
         style,
@@ -98,8 +99,10 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingHorizontal: SPACING.gap,
     paddingVertical: SPACING.small,
-    borderRadius: RADII.pill,
+    // A pill while the label has one line; a full pill would crowd a label that wraps.
+    borderRadius: 30,
   },
   compact: { paddingHorizontal: 20 },
+  textOnly: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 });

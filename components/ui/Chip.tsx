@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { playSelectionHaptic } from '@/utils/haptics';
 
@@ -30,6 +31,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const color = isSelected ? 'onInverse' : 'text';
   return (
     <Touchable
@@ -41,7 +43,7 @@ export function Chip({
         playSelectionHaptic();
         onPress();
       }}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isNarrow && styles.narrow, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} size={15} color={color} />}
       <AppText variant="secondaryStrong" color={color} style={styles.label}>
@@ -61,9 +63,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: SPACING.tight,
     paddingHorizontal: SPACING.gap,
+    paddingVertical: SPACING.tight,
     borderRadius: RADII.pill,
     backgroundColor: colors.raised,
   },
+  narrow: { paddingHorizontal: 10 },
   selected: { backgroundColor: colors.inverse },
   label: { flexShrink: 1 },
 }));

@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
   return (
     <Card style={styles.card}>
       <IconCircle icon={icon} size={56} color="muted" />
-      <AppText variant="heading" align="center">
+      <AppText role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </AppText>
       {message !== undefined && (
@@ -38,6 +38,7 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: SPACING.small, paddingVertical: 30, paddingHorizontal: 20 },
+  card: { alignItems: 'center', gap: SPACING.small, paddingVertical: 28 },
+  title: { marginTop: SPACING.tight },
   action: { marginTop: SPACING.small },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-interface IconProps {
+export interface IconProps {
   icon: LucideIcon;
   size?: number;
   color?: ColorName;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 
 interface InlineNoteProps {
   icon: LucideIcon;
@@ -17,7 +17,7 @@ interface InlineNoteProps {
 export function InlineNote({ icon, message, color = 'muted', role }: InlineNoteProps) {
   return (
     <View accessible role={role} style={styles.row}>
-      <Icon icon={icon} size={16} color={color} />
+      <LeadingIcon textVariant="secondary" icon={icon} size={16} color={color} />
       <AppText variant="secondary" color={color} style={styles.message}>
         {message}
       </AppText>
@@ -31,7 +31,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: 6,
     paddingHorizontal: 2,
-    paddingTop: 2,
   },
-  message: { flex: 1, marginTop: -2 },
+  message: { flex: 1 },
 });

@@ -1,21 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { type RowContent, RowLayout } from './RowLayout';
+import { RowLayout, type RowLayoutProps } from './RowLayout';
 import { Touchable } from './Touchable';
 
-interface ListRowProps extends RowContent {
+interface ListRowProps extends Omit<RowLayoutProps, 'children'> {
   onPress?: () => void;
-  /** The current setting, shown at the trailing edge. */
-  value?: string;
   trailing?: ReactNode;
   /** Defaults to a chevron on a pressable row; `null` removes it. */
   trailingIcon?: LucideIcon | null;
-  isDestructive?: boolean;
   /** Set on a row that shows and hides content. */
   isExpanded?: boolean;
   accessibilityLabel?: string;
@@ -24,7 +19,6 @@ interface ListRowProps extends RowContent {
 
 export function ListRow({
   onPress,
-  value,
   trailing,
   trailingIcon = onPress ? ChevronRight : null,
   isExpanded,
@@ -34,11 +28,6 @@ export function ListRow({
 }: ListRowProps) {
   const content = (
     <RowLayout {...layoutProps}>
-      {value !== undefined && (
-        <AppText color="muted" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
       {trailingIcon && <Icon icon={trailingIcon} size={18} color="muted" />}
     </RowLayout>
@@ -55,5 +44,3 @@ export function ListRow({
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ value: { maxWidth: '50%' } });

@@ -10,7 +10,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { Icon } from './Icon';
+import { LeadingIcon } from './LeadingIcon';
 
 const TONES = {
   info: { icon: Info, color: 'muted' },
@@ -40,7 +40,7 @@ export function Notice({
   useAnnouncement(isError ? message : null);
   return (
     <View style={styles.box}>
-      <Icon icon={icon} color={TONES[tone].color} />
+      <LeadingIcon textVariant="secondary" icon={icon} size={20} color={TONES[tone].color} />
       <View style={styles.content}>
         {title !== undefined && <AppText variant="secondaryStrong">{title}</AppText>}
         <AppText

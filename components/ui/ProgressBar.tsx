@@ -31,7 +31,7 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={[
         styles.track,
-        { backgroundColor: isHero ? colors.onAccentTrack : colors.raised },
+        { backgroundColor: isHero ? colors.onAccentTrack : colors.border },
         style,
       ]}
     >

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
@@ -13,24 +14,33 @@ export interface RowContent {
   icon?: LucideIcon;
 }
 
-interface RowLayoutProps extends RowContent {
+export interface RowLayoutProps extends RowContent {
+  /** Shown at the trailing edge, or below the title when the text is large. */
+  value?: string;
   isDestructive?: boolean;
   /** Trailing content. */
   children?: ReactNode;
 }
 
-/** The layout that list, radio and switch rows share. */
+/** The layout that list, radio and switch rows share. Large text takes the icon's space. */
 export function RowLayout({
   title,
   subtitle,
   icon,
+  value,
   isDestructive = false,
   children,
 }: RowLayoutProps) {
   const color = isDestructive ? 'danger' : 'text';
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <AppText color="muted" style={!isLargeText && styles.trailingValue}>
+      {value}
+    </AppText>
+  );
   return (
-    <View style={styles.row}>
-      {icon && <IconCircle icon={icon} color={color} />}
+    <View style={[styles.row, isLargeText && styles.largeTextRow]}>
+      {icon && !isLargeText && <IconCircle icon={icon} color={color} />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong" color={color}>
           {title}
@@ -40,7 +50,9 @@ export function RowLayout({
             {subtitle}
           </AppText>
         )}
+        {isLargeText && valueText}
       </View>
+      {!isLargeText && valueText}
       {children}
     </View>
   );
@@ -54,5 +66,7 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
     paddingVertical: 11,
   },
+  largeTextRow: { gap: SPACING.tight },
   texts: { flex: 1 },
+  trailingValue: { maxWidth: '50%', textAlign: 'right' },
 });

@@ -61,5 +61,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  input: { flex: 1, minHeight: SIZES.touchTarget },
+  input: { flex: 1, minHeight: SIZES.touchTarget, paddingVertical: 6 },
 }));

@@ -6,7 +6,13 @@ import { AppText } from './AppText';
 
 export function SectionHeading({ title }: { title: string }) {
   return (
-    <AppText role="heading" variant="bodyStrong" style={styles.heading}>
+    <AppText
+      role="heading"
+      variant="bodyStrong"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={styles.heading}
+    >
       {title}
     </AppText>
   );

@@ -69,6 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACING.small,
+    paddingVertical: SPACING.tight,
     borderRadius: RADII.pill,
   },
   selected: { backgroundColor: colors.inverse },

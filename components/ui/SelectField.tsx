@@ -63,6 +63,6 @@ export function SelectField({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.small },
+  field: { gap: SPACING.tight },
   value: { paddingVertical: 1 },
 });

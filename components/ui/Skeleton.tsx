@@ -36,7 +36,7 @@ export function Skeleton({ height, width, radius = 12, style }: SkeletonProps) {
   return (
     <Animated.View
       style={[
-        { height, width, borderRadius: radius, backgroundColor: colors.raised },
+        { height, width, borderRadius: radius, backgroundColor: colors.border },
         style,
         pulseStyle,
       ]}

@@ -5,6 +5,14 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { type RowContent, RowLayout } from './RowLayout';
 
+// The thumb is white in both themes, so the active track keeps the dark green. react-native-web
+// colours the active thumb from a separate prop, which a phone ignores.
+const THUMB_COLORS = {
+  thumbColor: LIGHT_THEME.colors.card,
+  activeThumbColor: LIGHT_THEME.colors.card,
+};
+const ACTIVE_TRACK_COLOR = LIGHT_THEME.colors.accentText;
+
 interface SwitchRowProps extends RowContent {
   value: boolean;
   onChange: (value: boolean) => void;
@@ -16,13 +24,13 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...content }: S
   return (
     <RowLayout {...content}>
       <Switch
-        aria-label={content.title}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={content.title}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}
-        // The thumb is white in both themes, so the active track keeps the dark green.
-        trackColor={{ false: colors.muted, true: LIGHT_THEME.colors.accentText }}
-        thumbColor={LIGHT_THEME.colors.card}
+        trackColor={{ false: colors.muted, true: ACTIVE_TRACK_COLOR }}
+        {...THUMB_COLORS}
       />
     </RowLayout>
   );

@@ -60,6 +60,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: SPACING.small },
+  field: { gap: SPACING.tight },
   target: { flexGrow: 1 },
 });

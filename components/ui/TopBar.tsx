@@ -37,7 +37,8 @@ export function TopBar({ title, stationId, trailingAction, logo }: TopBarProps) 
   // `pop` returns to a screen that is already open, so these two links cannot grow the stack.
   const openPicker = () =>
     navigation.navigate('StationPicker', { selectedStationId: stationId }, { pop: true });
-  const openPlans = () => navigation.navigate('Plans', undefined, { pop: true });
+  // `merge` keeps the station that an open Plans screen offers.
+  const openPlans = () => navigation.navigate('Plans', undefined, { pop: true, merge: true });
 
   return (
     <View style={[styles.bar, isNarrow && styles.narrowBar]}>

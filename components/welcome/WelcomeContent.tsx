@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, LINE_HEIGHT_EPSILON } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -55,7 +55,12 @@ export function WelcomeContent() {
       >
         <GrowthIllustration />
         <View style={styles.texts}>
-          <AppText role="heading" variant="headline" style={styles.headline}>
+          <AppText
+            role="heading"
+            variant="headline"
+            maxFontSizeMultiplier={1.4}
+            style={styles.headline}
+          >
             {translate('welcome.headline')}
           </AppText>
           <AppText color="muted">{translate('welcome.message')}</AppText>
@@ -84,6 +89,6 @@ export function WelcomeContent() {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.large, paddingHorizontal: 20, paddingTop: SPACING.gutter },
   texts: { flexGrow: 1, gap: SPACING.gap },
-  headline: { fontSize: 33, lineHeight: 43 },
+  headline: { fontSize: 33, lineHeight: 43 + LINE_HEIGHT_EPSILON },
   actions: { gap: SPACING.gap },
 });

@@ -17,7 +17,7 @@ export const account: Translation<typeof source> = {
     headline: 'Keep your fields\non every phone.',
     submit: 'Create account',
     passwordHint: '%{minimum} characters or more',
-    agreement: 'By signing up you accept these terms.',
+    agreement: 'By signing up, you agree to the following.',
     done: 'We sent you a confirmation e-mail',
   },
   reset: {
@@ -43,10 +43,12 @@ export const account: Translation<typeof source> = {
       one: 'Too many attempts. Try again in a minute.',
       other: 'Too many attempts. Try again in %{count} minutes.',
     },
+    signInRestricted:
+      'Too many failed sign-ins for this address. Reset your password to sign in now, or try again in an hour.',
     linkFailed: 'Couldn’t open the page',
   },
   unconfirmed: {
-    title: 'Your e-mail is not confirmed',
+    title: 'Confirm your e-mail address',
     message:
       'Open the link we sent to %{email}. If this address is mistyped, you won’t be able to reset your password.',
     resend: 'Resend',
@@ -56,7 +58,7 @@ export const account: Translation<typeof source> = {
     visitorCaption: 'Not signed in',
     title: 'Trial',
     noPlanMessage: 'No plan yet. You can use the trial station.',
-    visitorMessage: 'Sign in to keep your saved simulations on every phone and to choose a plan.',
+    visitorMessage: 'Sign in to choose a plan and keep your saved simulations on every phone.',
   },
   managePlan: 'Manage plan',
   language: 'Language',
@@ -82,14 +84,14 @@ export const account: Translation<typeof source> = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your saved simulations are deleted too, and this cannot be undone. A subscription does not stop by itself: cancel it in the store.',
+      'Your saved simulations are deleted too, and this can’t be undone. Deleting doesn’t end a subscription, so cancel it in the store.',
     openSubscriptions: 'Open store subscriptions',
     emailLabel: 'Type your e-mail to confirm',
-    emailMismatch: 'This is not the address of this account',
+    emailMismatch: 'This doesn’t match your address',
   },
   sessionEnded: {
     signedOut: 'Signed out',
-    accountDeleted: 'Your account is deleted',
+    accountDeleted: 'Account deleted',
     tokenRejected: 'Please sign in again',
   },
 };

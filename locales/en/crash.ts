@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const crash: Translation<typeof source> = {
   title: 'Something went wrong',
-  message: 'This screen could not be shown. Your saved simulations are safe.',
+  message: 'This screen couldn’t be shown.\nYour saved simulations are safe.',
   reportNote: 'An error report is sent so that we can fix it.',
   restart: 'Reopen the app',
 };

@@ -4,9 +4,9 @@ import type { Translation } from '../types';
 export const errors: Translation<typeof source> = {
   offlineTitle: 'Offline — connect to load data',
   offlineMessage: 'What you entered is kept.',
-  loadFailedTitle: 'Couldn’t load the data',
+  loadFailedTitle: 'Couldn’t load data',
   lockedTitle: 'This station isn’t in your plan',
-  lockedMessage: 'A plan opens the stations near your fields.',
+  lockedMessage: 'Choose a plan to use the stations near your fields.',
   cachedOffline: 'Offline · cached at %{time}',
   cachedAfterError: 'Couldn’t refresh · cached at %{time}',
   exportFailed: 'Couldn’t export the file. Please try again.',
@@ -20,6 +20,6 @@ export const errors: Translation<typeof source> = {
     station_locked: 'This station isn’t in your plan.',
     station_not_found: 'This station is no longer available. Please choose another.',
     normals_missing:
-      'This station has no normal values, so the sum can’t be calculated. Choose another station nearby.',
+      'This station has no normals, so the total can’t be calculated. Choose another station nearby.',
   },
 };
