@@ -1,15 +1,14 @@
 import { randomInt } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
 
 import { addDays, getJapanDate } from '@/domain/calendar';
 
 import { API_URL, DATABASE_URL } from './support/addresses';
 import type { Device } from './support/device';
 import { expect, test as baseTest } from './support/fixtures';
+import { importObservations } from './support/observations';
 import {
   findFreePort,
   PYTHON_PATH,
-  runPythonModule,
   startProcess,
   stopProcess,
   waitForApi,
@@ -58,19 +57,17 @@ test('a command-line import refreshes the open apps of two API processes', async
   app,
   createDevice,
   secondApiUrl,
-}, testInfo) => {
+}) => {
   const secondDevice = await createDevice();
   await openHomeWithLiveUpdates(app, API_URL);
   await openHomeWithLiveUpdates(secondDevice, secondApiUrl);
   const yesterday = addDays(getJapanDate(Date.now()), -1);
   const precipitation = `${randomInt(300, 900)}.5`;
-  const filePath = testInfo.outputPath('observations.csv');
-  await writeFile(
-    filePath,
-    `station_id,date,precip_mm\n${STATION_ID},${yesterday},${precipitation}\n`,
-  );
 
-  await runPythonModule(['minoribi', 'import-observations', filePath], { DATABASE_URL });
+  await importObservations([
+    'station_id,date,precip_mm',
+    `${STATION_ID},${yesterday},${precipitation}`,
+  ]);
 
   await expect(app.getText(precipitation)).toBeVisible();
   await expect(secondDevice.getText(precipitation)).toBeVisible();

@@ -1,5 +1,6 @@
 import { API_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
+import { ignoreLiveUpdates } from './support/observations';
 import {
   deleteSimulation,
   getCard,
@@ -147,6 +148,7 @@ test.describe('Home with 50 simulations on 10 stations', () => {
   test('makes three weather requests per station', async ({ app }) => {
     const grower = await Grower.signUp(app, simulations);
     await grower.grantPlan();
+    await ignoreLiveUpdates(app);
     const weatherUrls: string[] = [];
     app.page.on('request', (request) => {
       if (request.url().includes('stationId=')) weatherUrls.push(request.url());

@@ -3,6 +3,7 @@ import { addDays, getJapanDate } from '@/domain/calendar';
 import { API_URL } from './support/addresses';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
+import { restartOffline } from './support/savedSimulations';
 
 const LAST_MONTH = addDays(`${getJapanDate(Date.now()).slice(0, 7)}-01`, -1).slice(0, 7);
 
@@ -54,6 +55,23 @@ test('a search repeated offline shows its data with a cached-at label', async ({
   await app.press('Fetch');
   await expect(app.getText(/cached at/)).toBeVisible();
   await expect(page.getByTestId('line-solid')).toBeVisible();
+});
+
+test('a search repeated after a cold start offline shows the same summary', async ({
+  app,
+  page,
+}) => {
+  await app.open({ now: '2026-08-26T03:00:00Z' });
+  await fetchRange(app, '2024-07-01', '2024-07-10');
+  await app.press('Table', 'tab');
+  const summaryText = await page.getByTestId('table-summary').textContent();
+
+  await restartOffline(app, '2026-08-27T03:00:00Z');
+  await fetchRange(app, '2024-07-01', '2024-07-10');
+  await app.press('Table', 'tab');
+
+  await expect(app.getText(/cached at 26 Aug/)).toBeVisible();
+  await expect(page.getByTestId('table-summary')).toHaveText(summaryText);
 });
 
 test('the exported file has a byte order mark, CRLF line ends and one line per day', async ({

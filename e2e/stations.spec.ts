@@ -28,6 +28,17 @@ test('a plan for prefecture 13 opens Tokyo and leaves Osaka locked', async ({ ap
   await expect(page.getByTestId('station-demo-tokyo').getByTestId('lock-icon')).toHaveCount(0);
 });
 
+test('a plan for prefecture 13 loads the weather of a station in Tokyo', async ({ app, page }) => {
+  const station = {
+    currentStationId: 'demo-hachioji',
+    recentStationIds: [],
+    isChoiceUnsent: false,
+  };
+  await app.open({ email: 'tokyo@example.com', storedState: { station } });
+
+  await expect(page.getByTestId('latest-day')).toContainText(/Hachioji.*Mean−?\d+\.\d/);
+});
+
 test("the browser's position lists the nearest station first", async ({ app, page, context }) => {
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 43.06, longitude: 141.33 });

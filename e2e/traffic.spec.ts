@@ -3,6 +3,7 @@ import type { Request } from '@playwright/test';
 import { API_URL } from './support/addresses';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
+import { ignoreLiveUpdates } from './support/observations';
 import { openSetup, runSetup } from './support/simulator';
 
 /** Launches the app, runs the default simulation, and counts the API's response headers and bodies. */
@@ -18,6 +19,8 @@ async function measureSimulationBytes(app: Device, launch: () => Promise<unknown
   const sizes = await Promise.all(requests.map((request) => request.sizes()));
   return sizes.reduce((total, size) => total + size.responseHeadersSize + size.responseBodySize, 0);
 }
+
+test.beforeEach(({ app }) => ignoreLiveUpdates(app));
 
 test('a first launch and simulation, with its history, downloads under 100 kB', async ({ app }) => {
   const byteCount = await measureSimulationBytes(app, () => app.open());

@@ -1,4 +1,10 @@
+import { writeFile } from 'node:fs/promises';
+
+import { test } from '@playwright/test';
+
+import { DATABASE_URL } from './addresses';
 import type { Device } from './device';
+import { runPythonModule } from './serverProcess';
 
 export const OBSERVATIONS_URL = /\/observations\?/;
 
@@ -18,4 +24,16 @@ export async function removeObservedDays(
     ]);
     await route.fulfill({ response, json: Object.fromEntries(entries) });
   });
+}
+
+/** Imports the lines of a CSV file through the operator's command. */
+export async function importObservations(lines: string[]) {
+  const filePath = test.info().outputPath('observations.csv');
+  await writeFile(filePath, lines.join('\n'));
+  await runPythonModule(['minoribi', 'import-observations', filePath], { DATABASE_URL });
+}
+
+/** For tests that count requests: an import by a parallel test refreshes every connected app. */
+export async function ignoreLiveUpdates({ page }: Device) {
+  await page.routeWebSocket(/\/updates$/, () => undefined);
 }
