@@ -4,9 +4,14 @@ import { Dimensions } from 'react-native';
 
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
+import { Paragraph } from '@/components/ui/Paragraph';
+
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale } });
+}
 
 function renderRow(fontScale) {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale } });
+  setFontScale(fontScale);
   render(<ListRow icon={Languages} title="Language" value="System" />);
 }
 
@@ -32,4 +37,15 @@ test.each([
   renderRow(fontScale);
 
   expect(screen.UNSAFE_queryAllByType(IconCircle)).toHaveLength(expectedCount);
+});
+
+test.each([
+  [1, 'First.\nSecond.'],
+  [2, 'First. Second.'],
+])('at a font scale of %d, a paragraph reads %j', (fontScale, expectedText) => {
+  setFontScale(fontScale);
+
+  render(<Paragraph>{'First.\nSecond.'}</Paragraph>);
+
+  expect(screen.getByText(/First/).children).toEqual([expectedText]);
 });

@@ -3,6 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { Paragraph } from '@/components/ui/Paragraph';
 import { Button } from '@/components/ui/Button';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ScreenBackground } from '@/components/ui/ScreenBackground';
@@ -22,9 +23,9 @@ export function CrashView({ onRestart }: { onRestart: () => void }) {
           <AppText role="heading" variant="title" align="center">
             {translate('crash.title')}
           </AppText>
-          <AppText color="muted" align="center">
+          <Paragraph color="muted" align="center">
             {translate('crash.message')}
-          </AppText>
+          </Paragraph>
         </View>
         <AppText variant="caption" color="muted" align="center">
           {translate('crash.reportNote')}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { Paragraph } from '@/components/ui/Paragraph';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
@@ -55,9 +55,9 @@ export function PrefectureChange({ choice, suggestedCode }: PrefectureChangeProp
         onChange={setDraftCode}
         isLocked={lockedUntil !== null}
       />
-      <AppText variant="secondary" color="muted">
+      <Paragraph variant="secondary" color="muted">
         {hint}
-      </AppText>
+      </Paragraph>
       <FieldError message={error && getErrorMessage(error.code)} />
       {newCode !== null && (
         <Button

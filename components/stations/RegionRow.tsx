@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAccess } from '@/hooks/useAccess';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -19,6 +20,7 @@ export function RegionRow({ entry: { region, stations }, onPress }: RegionRowPro
   const { formatName } = useFormatters();
   const { canUseStation } = useAccess();
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const isLocked = !stations.some(canUseStation);
   const name = formatName(region);
   const stationCount = translate('stations.stationCount', { count: stations.length });
@@ -32,6 +34,7 @@ export function RegionRow({ entry: { region, stations }, onPress }: RegionRowPro
         .filter(Boolean)
         .join(', ')}
       trailing={isLocked && <Icon icon={Lock} size={16} color="muted" />}
+      trailingIcon={isLocked && isLargeText ? null : undefined}
       onPress={onPress}
     />
   );

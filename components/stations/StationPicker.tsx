@@ -10,6 +10,8 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useRedux';
 import { useCurrentStation } from '@/hooks/useStation';
 import { useStationCatalog } from '@/hooks/useStationCatalog';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useToast } from '@/hooks/useToast';
 import { useTrackEvent } from '@/hooks/useTrackEvent';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Station } from '@/services/api/generated';
@@ -28,6 +30,8 @@ interface StationPickerProps {
 
 export function StationPicker({ regionId, selectedStationId }: StationPickerProps) {
   const { translate } = useTranslation();
+  const { formatName } = useFormatters();
+  const showToast = useToast();
   const { canUseStation } = useAccess();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
@@ -47,7 +51,14 @@ export function StationPicker({ regionId, selectedStationId }: StationPickerProp
     dispatch(chooseStation(station.id));
     trackEvent('station_selected');
     // A region's screen always lies on top of the region list.
-    navigation.pop(regionId ? 2 : 1);
+    const popCount = regionId ? 2 : 1;
+    // A saved simulation keeps its own station, so its screen would show no effect of the choice.
+    if (
+      navigation.getState().routes.at(-1 - popCount)?.name === 'SimulationDetail' &&
+      station.id !== selectedStationId
+    )
+      showToast(translate('stations.chosenFromSimulation', { station: formatName(station) }));
+    navigation.pop(popCount);
   }
 
   if (catalogState.status !== 'ready') {

@@ -8,6 +8,7 @@ import { RadioIndicator } from '@/components/ui/RadioIndicator';
 import { convertKatakanaToHiragana } from '@/domain/text';
 import { useAccess } from '@/hooks/useAccess';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import type { StationEntry } from './pickerItems';
@@ -26,6 +27,7 @@ export function StationRow({
   const { translate, language } = useTranslation();
   const { formatName, formatNumber, joinDetails } = useFormatters();
   const { canUseStation, isPaid } = useAccess();
+  const isLargeText = useIsLargeText();
   const isLocked = !canUseStation(station);
 
   const name = formatName(station);
@@ -39,6 +41,10 @@ export function StationRow({
     distanceKm === undefined
       ? undefined
       : `${formatNumber(distanceKm, distanceKm < 100 ? 1 : 0)} km`;
+  const trialLabel =
+    station.isTrial && !isPaid && distance === undefined
+      ? translate('stations.trialStation')
+      : undefined;
   const status = isLocked
     ? translate('stations.locked')
     : isSelected && translate('stations.selected');
@@ -48,15 +54,13 @@ export function StationRow({
       testID={`station-${station.id}`}
       title={name}
       subtitle={details}
-      value={distance}
+      value={distance ?? (isLargeText ? trialLabel : undefined)}
       accessibilityLabel={[name, details, distance, status].filter(Boolean).join(', ')}
       onPress={onPress}
       trailingIcon={null}
       trailing={
         <>
-          {station.isTrial && !isPaid && distance === undefined && (
-            <Badge label={translate('stations.trialStation')} />
-          )}
+          {trialLabel !== undefined && !isLargeText && <Badge label={trialLabel} />}
           {isLocked ? (
             <View testID="lock-icon" style={styles.lock}>
               <Icon icon={Lock} size={18} color="muted" />

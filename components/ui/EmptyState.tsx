@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { Paragraph } from './Paragraph';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { IconCircle } from './IconCircle';
@@ -27,9 +28,9 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText variant="secondary" color="muted" align="center">
+        <Paragraph variant="secondary" color="muted" align="center">
           {message}
-        </AppText>
+        </Paragraph>
       )}
       {action && <Button variant="secondary" isCompact style={styles.action} {...action} />}
       {children}

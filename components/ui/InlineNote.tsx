@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 
-import { AppText } from './AppText';
+import { Paragraph } from './Paragraph';
 import { LeadingIcon } from './LeadingIcon';
 
 interface InlineNoteProps {
@@ -18,9 +18,9 @@ export function InlineNote({ icon, message, color = 'muted', role }: InlineNoteP
   return (
     <View accessible role={role} style={styles.row}>
       <LeadingIcon textVariant="secondary" icon={icon} size={16} color={color} />
-      <AppText variant="secondary" color={color} style={styles.message}>
+      <Paragraph variant="secondary" color={color} style={styles.message}>
         {message}
-      </AppText>
+      </Paragraph>
     </View>
   );
 }

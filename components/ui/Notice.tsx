@@ -9,6 +9,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
+import { Paragraph } from './Paragraph';
 import { Button, type ButtonProps } from './Button';
 import { LeadingIcon } from './LeadingIcon';
 
@@ -43,13 +44,13 @@ export function Notice({
       <LeadingIcon textVariant="secondary" icon={icon} size={20} color={TONES[tone].color} />
       <View style={styles.content}>
         {title !== undefined && <AppText variant="secondaryStrong">{title}</AppText>}
-        <AppText
+        <Paragraph
           role={isError ? 'alert' : undefined}
           variant="secondary"
           color={isError ? 'danger' : 'text'}
         >
           {message}
-        </AppText>
+        </Paragraph>
         {action && <Button variant="secondary" isCompact style={styles.action} {...action} />}
       </View>
     </View>

@@ -22,7 +22,9 @@ interface SkeletonProps {
 
 /** A pulsing placeholder block. Reanimated stops the pulse under Reduce Motion. */
 export function Skeleton({ height, width, radius = 12, style }: SkeletonProps) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // `raised` is too faint on a dark card once it pulses.
+  const backgroundColor = isDark ? colors.border : colors.raised;
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -35,11 +37,7 @@ export function Skeleton({ height, width, radius = 12, style }: SkeletonProps) {
 
   return (
     <Animated.View
-      style={[
-        { height, width, borderRadius: radius, backgroundColor: colors.border },
-        style,
-        pulseStyle,
-      ]}
+      style={[{ height, width, borderRadius: radius, backgroundColor }, style, pulseStyle]}
     />
   );
 }

@@ -11,8 +11,8 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 
 const TOAST_DURATION_MS = 3500;
-/** Clears a screen's pinned footer. */
-const TOAST_BOTTOM_OFFSET = 96;
+/** Clears two stacked buttons at the bottom of a screen. */
+const TOAST_BOTTOM_OFFSET = 148;
 
 /** Shows the messages of `useToast` above the navigator, so that they outlive a screen change. */
 export function ToastProvider({ children }: { children: ReactNode }) {
@@ -57,6 +57,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 20,
     paddingVertical: SPACING.gap,
     borderRadius: RADII.card,
+    // Welcome is dark in both appearances, like the light appearance's toast.
+    borderWidth: 1,
+    borderColor: colors.muted,
     backgroundColor: colors.inverse,
   },
 }));

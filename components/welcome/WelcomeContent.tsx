@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, LINE_HEIGHT_EPSILON } from '@/components/ui/AppText';
+import { Paragraph } from '@/components/ui/Paragraph';
 import { Button } from '@/components/ui/Button';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -63,7 +64,7 @@ export function WelcomeContent() {
           >
             {translate('welcome.headline')}
           </AppText>
-          <AppText color="muted">{translate('welcome.message')}</AppText>
+          <Paragraph color="muted">{translate('welcome.message')}</Paragraph>
         </View>
         <View style={styles.actions}>
           <Button label={translate('welcome.startTrial')} onPress={startTrial} />

@@ -20,9 +20,15 @@ async function waitForText(app: Device, text: string) {
   await expect(app.getText(text)).toBeVisible();
 }
 
+/** Opens Plans and waits for the station list, which its prefecture field needs. */
+async function openLoadedPlans(app: Device) {
+  await openPlans(app);
+  await app.getControl(new RegExp(`^${app.translate('plans.prefecture.label')}`)).waitFor();
+}
+
 defineScene('plans for a trial visitor', async (app, capture) => {
   await app.open();
-  await openPlans(app);
+  await openLoadedPlans(app);
   await capture('plans-trial');
   await app.press(new RegExp(`^${app.translate('plans.prefecture.label')}`));
   await capture('plans-prefecture-sheet');
@@ -32,7 +38,7 @@ defineScene('plans without prices', async (app, capture) => {
   await app.open({ email: 'no-plan@example.com' });
   await expect(app.getControl(app.translate('home.search.title'))).toBeVisible();
   await app.page.evaluate(() => (devAdapters.billing as FakeBilling).setStoreAvailable(false));
-  await openPlans(app);
+  await openLoadedPlans(app);
   await capture('plans-prices-failed', { isFullHeight: true });
   await app.page.evaluate(() => {
     devAdapters.billing.getPrices = () => new Promise(() => undefined);
@@ -43,7 +49,7 @@ defineScene('plans without prices', async (app, capture) => {
 
 defineScene('plans after expiry', async (app, capture) => {
   await app.open({ email: 'expired@example.com' });
-  await openPlans(app);
+  await openLoadedPlans(app);
   await app.press(app.translate('plans.restore'));
   await capture('plans-expired', { isFullHeight: true });
 });

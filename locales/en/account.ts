@@ -28,7 +28,7 @@ export const account: Translation<typeof source> = {
     sentTitle: 'Check your inbox',
     sentMessage:
       'If %{email} has an account, a reset link is on its way. If nothing arrives, look in your spam folder.',
-    tryAgain: 'Check the address and resend',
+    tryAgain: 'Edit address and resend',
     backToSignIn: 'Back to sign in',
   },
   errors: {

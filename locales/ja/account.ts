@@ -13,7 +13,7 @@ export const account = {
     title: '新規登録',
     headline: 'ほ場の記録を、\nどの端末でも。',
     submit: 'アカウントを作成する',
-    passwordHint: '%{minimum}文字以上にしてください',
+    passwordHint: '%{minimum}文字以上',
     agreement: '登録すると、以下に同意したことになります',
     done: '確認メールをお送りしました',
   },
@@ -24,7 +24,7 @@ export const account = {
     submit: '再設定メールを送る',
     sentTitle: 'メールをご確認ください',
     sentMessage:
-      '%{email} が\n登録済みなら、リンクが届きます。\n届かないときは、迷惑メールと\n受信設定をご確認ください。',
+      '%{email} が\n登録済みなら、リンクが届きます。\n届かないときは、迷惑メールフォルダーや受信設定をご確認ください。',
     tryAgain: 'アドレスを確かめて送り直す',
     backToSignIn: 'ログインに戻る',
   },
@@ -77,7 +77,7 @@ export const account = {
     title: 'アカウントを削除しますか？',
     message:
       '保存したシミュレーションも消え、元に戻せません。定期購入は自動では止まらないため、ストアで解約してください。',
-    openSubscriptions: 'ストアの定期購入を開く',
+    openSubscriptions: '定期購入を管理する',
     emailLabel: '確認のためメールアドレスを入力',
     emailMismatch: 'ご登録のアドレスと一致しません',
   },

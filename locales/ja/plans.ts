@@ -41,7 +41,7 @@ export const plans = {
     label: '都道府県',
     newLabel: '変更先の都道府県',
     placeholder: '選択してください',
-    loadFailed: '都道府県を読み込めません',
+    loadFailed: '都道府県を読み込めませんでした',
     sheetTitle: '都道府県を選ぶ',
     withStationCount: '%{prefecture}（%{count}地点）',
     chooseHint: '利用する都道府県を選んでください。',
