@@ -1,9 +1,9 @@
-"""A place's expected weather for each day of the year. The constants only aim to look plausible."""
+"""A station's expected weather for each day of the year. The constants are only plausible."""
 
 import math
 from typing import NamedTuple
 
-from dev.demo.places import Place
+from dev.demo.stations import DemoStation
 
 REFERENCE_LATITUDE = 35.4
 LAPSE_RATE_C_PER_M = 0.0055
@@ -44,16 +44,16 @@ class DayClimate(NamedTuple):
         return self.clear_sky_sunshine_h * self.overcast_cloudiness / (1 + SUNSHINE_EXPONENT)
 
 
-def build_climate(place: Place) -> list[DayClimate]:
+def build_climate(station: DemoStation) -> list[DayClimate]:
     """Return 366 entries, indexed by the zero-based day of the year."""
-    latitude_offset = place.lat - REFERENCE_LATITUDE
+    latitude_offset = station.lat - REFERENCE_LATITUDE
     annual_mean_c = 16.1 - 0.86 * latitude_offset - 0.008 * latitude_offset**2
-    annual_mean_c -= LAPSE_RATE_C_PER_M * place.elevation_m
+    annual_mean_c -= LAPSE_RATE_C_PER_M * station.elevation_m
     amplitude_c = 10.5 + 0.38 * latitude_offset - 0.014 * latitude_offset**2
-    amplitude_c += place.elevation_m / 800
+    amplitude_c += station.elevation_m / 800
     variability = min(amplitude_c / 10.5, 1.1)
-    diurnal_range_c = 7.4 * variability + min(place.elevation_m / 150, 3)
-    winter_wetness = 0.35 if place.region_id in SNOWY_REGION_IDS else -0.14
+    diurnal_range_c = 7.4 * variability + min(station.elevation_m / 150, 3)
+    winter_wetness = 0.35 if station.region_id in SNOWY_REGION_IDS else -0.14
 
     climate = []
     for day_index in range(366):
@@ -67,7 +67,7 @@ def build_climate(place: Place) -> list[DayClimate]:
             + 0.12 * _compute_season_weight(day_index, peak_day_index=266)
         )
         solstice_phase = _compute_annual_wave(day_index, peak_day_index=171)
-        day_length_h = 12.1 + place.lat / 14.5 * solstice_phase
+        day_length_h = 12.1 + station.lat / 14.5 * solstice_phase
         climate.append(
             DayClimate(
                 mean_c=annual_mean_c + amplitude_c * summer_phase + 0.6 * late_summer_phase,

@@ -6,7 +6,7 @@ from rich.progress import track
 from sqlalchemy import Engine, text
 from sqlmodel import Session, func, select
 
-from dev.demo.places import DEMO_ID_PREFIX, TRIAL_STATION_ID, Place, load_places
+from dev.demo.stations import DEMO_ID_PREFIX, TRIAL_STATION_ID, DemoStation, load_demo_stations
 from dev.demo.weather import Elements, generate_normals, generate_observations
 from minoribi.database import open_session
 from minoribi.imports.bulk_copy import copy_rows
@@ -25,9 +25,11 @@ PROGRESS_LINE_INTERVAL = 100
 console = Console(highlight=False)
 
 
-def seed_demo_data(engine: Engine, today: date, places: Sequence[Place] | None = None) -> None:
-    """Add the missing stations of `places` (default: all) and their weather up to yesterday."""
-    places = load_places() if places is None else places
+def seed_demo_data(
+    engine: Engine, today: date, stations: Sequence[DemoStation] | None = None
+) -> None:
+    """Add the missing ones of `stations` (default: all) and their weather up to yesterday."""
+    stations = load_demo_stations() if stations is None else stations
     with open_session(engine) as session:
         # Waits for a concurrent seeding or station import.
         session.execute(text("LOCK TABLE station IN SHARE ROW EXCLUSIVE MODE"))
@@ -36,22 +38,22 @@ def seed_demo_data(engine: Engine, today: date, places: Sequence[Place] | None =
             console.print("The database holds imported stations, so it gets no demo data.")
             return
 
-        new_places = [place for place in places if place.station_id not in last_dates]
-        if new_places:
-            console.print(f"Generating demo weather for {len(new_places)} stations")
-            _add_stations(session, new_places)
-        tracked_places = _track_progress(places) if new_places else places
+        new_stations = [station for station in stations if station.id not in last_dates]
+        if new_stations:
+            console.print(f"Generating demo weather for {len(new_stations)} stations")
+            _add_stations(session, new_stations)
+        tracked_stations = _track_progress(stations) if new_stations else stations
         rows = (
-            (place.station_id, day, *elements)
-            for place in tracked_places
+            (station.id, day, *elements)
+            for station in tracked_stations
             for day, elements in generate_observations(
-                place,
-                first_date=_get_first_missing_date(place, last_dates.get(place.station_id), today),
+                station,
+                first_date=_get_first_missing_date(station, last_dates.get(station.id), today),
                 last_date=today - timedelta(days=1),
             )
         )
         copy_rows(session, "daily_observation", OBSERVATION_COLUMN_TYPES, rows)
-        if new_places:
+        if new_stations:
             session.execute(text("ANALYZE station, daily_normal, daily_observation"))
         refresh_observation_dates(session)
         publish_weather_change(session)
@@ -64,34 +66,32 @@ def _get_last_dates(session: Session) -> dict[str, date | None]:
     return dict(session.exec(select(StationRecord.id, last_date.scalar_subquery())).all())
 
 
-def _get_first_missing_date(place: Place, last_date: date | None, today: date) -> date:
+def _get_first_missing_date(station: DemoStation, last_date: date | None, today: date) -> date:
     if last_date is not None:
         return last_date + timedelta(days=1)
-    year_count = LONG_RECORD_YEAR_COUNT if place.has_long_record else SHORT_RECORD_YEAR_COUNT
+    year_count = LONG_RECORD_YEAR_COUNT if station.has_long_record else SHORT_RECORD_YEAR_COUNT
     return date(today.year - year_count, 1, 1)
 
 
-def _add_stations(session: Session, places: Sequence[Place]) -> None:
+def _add_stations(session: Session, stations: Sequence[DemoStation]) -> None:
     session.add_all(
-        StationRecord.model_validate(
-            place, update={"id": place.station_id, "is_trial": place.station_id == TRIAL_STATION_ID}
-        )
-        for place in places
+        StationRecord.model_validate(station, update={"is_trial": station.id == TRIAL_STATION_ID})
+        for station in stations
     )
     session.flush()
     rows = (
-        (place.station_id, month_day, *elements)
-        for place in places
-        for month_day, elements in generate_normals(place)
+        (station.id, month_day, *elements)
+        for station in stations
+        for month_day, elements in generate_normals(station)
     )
     copy_rows(session, "daily_normal", NORMAL_COLUMN_TYPES, rows)
 
 
-def _track_progress(places: Sequence[Place]) -> Iterator[Place]:
+def _track_progress(stations: Sequence[DemoStation]) -> Iterator[DemoStation]:
     if console.is_terminal:
-        yield from track(places, description="Demo weather", console=console)
+        yield from track(stations, description="Demo weather", console=console)
         return
-    for station_count, place in enumerate(places, start=1):
-        yield place
-        if station_count % PROGRESS_LINE_INTERVAL == 0 or station_count == len(places):
-            console.print(f"Demo weather: {station_count} of {len(places)} stations")
+    for station_count, station in enumerate(stations, start=1):
+        yield station
+        if station_count % PROGRESS_LINE_INTERVAL == 0 or station_count == len(stations):
+            console.print(f"Demo weather: {station_count} of {len(stations)} stations")

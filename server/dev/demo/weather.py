@@ -9,7 +9,7 @@ from statistics import NormalDist
 from typing import NamedTuple
 
 from dev.demo.climate import SUNSHINE_EXPONENT, DayClimate, build_climate
-from dev.demo.places import Place
+from dev.demo.stations import DemoStation
 
 # The normals describe this year's climate; later years are warmer.
 NORMALS_MIDPOINT_YEAR = 2005
@@ -35,11 +35,11 @@ class RegionalDay(NamedTuple):
     wetness: float
 
 
-def generate_normals(place: Place) -> Iterator[tuple[str, Elements]]:
+def generate_normals(station: DemoStation) -> Iterator[tuple[str, Elements]]:
     """Yield ("MM-DD", elements) for the 365 days of a common year."""
-    for day_index, climate in enumerate(build_climate(place)[:365]):
+    for day_index, climate in enumerate(build_climate(station)[:365]):
         month_day = (COMMON_YEAR_START + timedelta(day_index)).strftime("%m-%d")
-        sunshine_h = climate.sunshine_h if place.has_sunshine else None
+        sunshine_h = climate.sunshine_h if station.has_sunshine else None
         yield (
             month_day,
             _build_elements(climate.mean_c, climate.diurnal_range_c, climate.precip_mm, sunshine_h),
@@ -47,20 +47,20 @@ def generate_normals(place: Place) -> Iterator[tuple[str, Elements]]:
 
 
 def generate_observations(
-    place: Place, first_date: date, last_date: date
+    station: DemoStation, first_date: date, last_date: date
 ) -> Iterator[tuple[date, Elements]]:
     """Yield the days from first_date to last_date, except those of the station's outages."""
     if first_date > last_date:
         return
-    climate = build_climate(place)
+    climate = build_climate(station)
     for year in range(first_date.year, last_date.year + 1):
-        random = Random(f"{place.station_id}:{year}")
+        random = Random(f"{station.id}:{year}")
         outage = _draw_outage(random)
-        for day_index, regional_day in enumerate(_generate_regional_year(place.region_id, year)):
+        for day_index, regional_day in enumerate(_generate_regional_year(station.region_id, year)):
             if regional_day.day > last_date:
                 return
             # Drawn for skipped days too, so that a later day gets the same random numbers.
-            elements = _draw_elements(place, climate[day_index], regional_day, random)
+            elements = _draw_elements(station, climate[day_index], regional_day, random)
             if regional_day.day >= first_date and day_index not in outage:
                 yield regional_day.day, elements
 
@@ -73,7 +73,7 @@ def _draw_outage(random: Random) -> range:
 
 
 def _draw_elements(
-    place: Place, climate: DayClimate, regional_day: RegionalDay, random: Random
+    station: DemoStation, climate: DayClimate, regional_day: RegionalDay, random: Random
 ) -> Elements:
     cloudiness = STANDARD_NORMAL.cdf(0.95 * regional_day.wetness + random.uniform(-0.5, 0.5))
     # Given a wet day this quantile is uniform, which makes the amounts exponential.
@@ -87,7 +87,7 @@ def _draw_elements(
         diurnal_range_c=climate.diurnal_range_c * (1.45 - 0.9 * cloudiness),
         # Rain gauges tip every 0.5 mm.
         precip_mm=round(precip_mm * 2) / 2,
-        sunshine_h=sunshine_h if place.has_sunshine else None,
+        sunshine_h=sunshine_h if station.has_sunshine else None,
     )
 
 

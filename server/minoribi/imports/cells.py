@@ -1,9 +1,11 @@
-"""Cell parsers. Each returns None for a missing value and raises ValueError for a wrong one."""
+"""Cell parsers. Each returns None for a missing value and raises ValueError for an invalid one."""
 
 import re
 import unicodedata
 from collections.abc import Collection
 from datetime import date
+
+from minoribi.weather.constants import PREFECTURE_COUNT
 
 MIN_DATE = date(1900, 1, 1)
 LEAP_YEAR = 2000
@@ -29,7 +31,7 @@ PLAIN_NUMBER = re.compile(r"[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?", re.ASCII)
 GROUPED_NUMBER = re.compile(r"[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?", re.ASCII)
 DECIMAL_COMMA_NUMBER = re.compile(r"[+-]?\d+,\d+", re.ASCII)
 WEEKDAY_OR_MIDNIGHT = re.compile(r"( ?\([月火水木金土日]\)|[ T]0?0:00(:00(\.0+)?)?)$")
-DATE_FORMS = [
+DATE_PATTERNS = [
     re.compile(pattern, re.ASCII)
     for pattern in (
         r"(?P<year>\d{4})[-/.](?P<month>\d\d?)[-/.](?P<day>\d\d?)",
@@ -39,7 +41,7 @@ DATE_FORMS = [
     )
 ]
 AMBIGUOUS_DATE = re.compile(r"\d\d?[-/.]\d\d?[-/.](\d\d?|\d{4})", re.ASCII)
-MONTH_DAY_FORMS = [
+MONTH_DAY_PATTERNS = [
     re.compile(pattern, re.ASCII)
     for pattern in (r"(\d\d?)[-/](\d\d?)", r"(\d\d)(\d\d)", r"(\d\d?) ?月 ?(\d\d?) ?日")
 ]
@@ -91,7 +93,7 @@ def parse_number(
 
 
 def parse_prefecture_code(cell: str) -> int | None:
-    value = parse_number(cell, minimum=1, maximum=47)
+    value = parse_number(cell, minimum=1, maximum=PREFECTURE_COUNT)
     if value is None:
         return None
     if not value.is_integer():
@@ -144,7 +146,7 @@ def parse_station_id(cell: str, *, station_ids: Collection[str]) -> str:
 
 def parse_past_date(cell: str, *, today: date) -> date:
     text = WEEKDAY_OR_MIDNIGHT.sub("", normalize_cell(cell).translate(MINUS_SIGNS))
-    parts = _match_any(DATE_FORMS, text.replace("元年", "1年"))
+    parts = _match_any_pattern(DATE_PATTERNS, text.replace("元年", "1年"))
     if parts is None:
         raise ValueError(_describe_unreadable_date(text))
     year = int(parts["year"]) + YEARS_BEFORE_ERA.get(parts.groupdict().get("era", ""), 0)
@@ -158,7 +160,7 @@ def parse_past_date(cell: str, *, today: date) -> date:
 
 def parse_month_day(cell: str) -> str:
     """Return "MM-DD"."""
-    parts = _match_any(MONTH_DAY_FORMS, normalize_cell(cell).translate(MINUS_SIGNS))
+    parts = _match_any_pattern(MONTH_DAY_PATTERNS, normalize_cell(cell).translate(MINUS_SIGNS))
     if parts is None:
         raise ValueError("not a month and day such as 07-01, 7/1 or 7月1日")
     return f"{_build_date(LEAP_YEAR, int(parts[1]), int(parts[2])):%m-%d}"
@@ -170,7 +172,7 @@ def _normalize_identifier(cell: str) -> str:
     return match[1] if match else text
 
 
-def _match_any(patterns: list[re.Pattern[str]], text: str) -> re.Match[str] | None:
+def _match_any_pattern(patterns: list[re.Pattern[str]], text: str) -> re.Match[str] | None:
     return next(filter(None, (pattern.fullmatch(text) for pattern in patterns)), None)
 
 

@@ -4,8 +4,7 @@ from minoribi.imports.datasets import Column
 from minoribi.imports.header import Header
 from minoribi.imports.problems import MAX_PROBLEM_COUNT, ImportRefusedError, Problem
 from minoribi.imports.staging import Staging, join_names
-
-NORMAL_DAY_COUNT = 365
+from minoribi.weather.constants import NORMAL_DAY_COUNT
 
 
 class StagingChecks:

@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from sqlalchemy import text
 from sqlmodel import Session
 
-from minoribi.imports.checks import NORMAL_DAY_COUNT
+from minoribi.weather.constants import NORMAL_DAY_COUNT
 
 # A gap is a day without a mean between the station's first and last observation.
 STATIONS_QUERY = text("""

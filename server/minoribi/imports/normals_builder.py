@@ -9,10 +9,10 @@ from statistics import fmean
 from sqlalchemy import text
 from sqlmodel import Session
 
-from minoribi.imports.checks import NORMAL_DAY_COUNT
 from minoribi.imports.datasets import define_normals
 from minoribi.imports.staging import RowCounts, Staging
 from minoribi.realtime.publish import publish_weather_change
+from minoribi.weather.constants import NORMAL_DAY_COUNT
 
 MIN_YEAR_COUNT = 8
 SMOOTHING_WINDOW_DAYS = 9

@@ -28,7 +28,7 @@ class RowReader:
         self._dataset = dataset
         self._parsers = {column: column.parse for column in self.header.indexes}
         if station_id is not None:
-            self._fix_station(dataset.key_columns[0], station_id)
+            self._set_constant_station(dataset.key_columns[0], station_id)
         self.columns = list(self._parsers)
 
     def __iter__(self) -> Iterator[tuple[object, ...]]:
@@ -60,7 +60,7 @@ class RowReader:
         if problems:
             raise ImportRefusedError(problems)
 
-    def _fix_station(self, station_column: Column, station_id: str) -> None:
+    def _set_constant_station(self, station_column: Column, station_id: str) -> None:
         def parse_matching_station(cell: str) -> str:
             if station_column in self.header.indexes and station_column.parse(cell) != station_id:
                 raise ValueError(f"differs from the given station {station_id}")

@@ -7,9 +7,9 @@ from uuid import UUID, uuid4
 from fastapi import APIRouter, BackgroundTasks, Depends, Query, Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from starlette.datastructures import UploadFile
 
+from minoribi.accounts.dependencies import BearerCredentials
 from minoribi.api.body_limit import set_body_limit
 from minoribi.api.dependencies import AppContext, Context, DatabaseSession
 from minoribi.database import open_session
@@ -22,10 +22,6 @@ from minoribi.imports.upload_storage import UploadStorage
 from minoribi.schemas import FieldError
 
 MAX_FILE_NAME_LENGTH = 255
-
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
 
 
 async def require_operator(context: Context, credentials: BearerCredentials) -> None:

@@ -1,12 +1,11 @@
 from pathlib import Path
 
 from pydantic import Field, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from minoribi.environment import EnvironmentSettings
 
 
-class ImportSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
-
+class ImportSettings(EnvironmentSettings):
     # Without it the upload routes are closed.
     operator_token: SecretStr | None = Field(default=None, min_length=16)
     # Holds uploads and error reports. The API and the worker must see the same directory.

@@ -46,7 +46,9 @@ class Staging:
 
     def load_rows(self, columns: Sequence[Column], rows: Iterable[Sequence[object]]) -> None:
         """Append (line_number, *values of `columns`) rows to import_row."""
-        column_types = {"line_number": "int4"} | {each.name: each.sql_type for each in columns}
+        column_types = {"line_number": "int4"} | {
+            column.name: column.sql_type for column in columns
+        }
         self.row_count += copy_rows(self._session, "import_row", column_types, rows)
 
     def has_repeated_keys(self) -> bool:

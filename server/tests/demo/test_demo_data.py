@@ -6,36 +6,36 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 from sqlmodel import func, select
 
-from dev.demo.places import load_places
 from dev.demo.seeding import seed_demo_data
+from dev.demo.stations import load_demo_stations
 from dev.demo.weather import generate_observations
 from minoribi.weather.models import DailyObservation, RegionRecord, StationRecord
+from tests.support.fakes import TODAY
 
-TODAY = date(2026, 8, 25)
-PLACES = {place.station_id.removeprefix("demo-"): place for place in load_places()}
+STATIONS = {station.id.removeprefix("demo-"): station for station in load_demo_stations()}
 
 
 def generate_means(name, first_year=2010, last_year=2025):
-    days = generate_observations(PLACES[name], date(first_year, 1, 1), date(last_year, 12, 31))
+    days = generate_observations(STATIONS[name], date(first_year, 1, 1), date(last_year, 12, 31))
     return [elements.mean_c for _, elements in days]
 
 
 def get_station(client, station_id):
-    stations = client.get("/stations").json()["stations"]
-    return next(station for station in stations if station["id"] == station_id)
+    catalog = client.get("/stations").json()
+    return next(station for station in catalog["stations"] if station["id"] == station_id)
 
 
-def test_there_are_more_than_600_places():
-    assert len(PLACES) > 600
+def test_there_are_more_than_600_stations():
+    assert len(STATIONS) > 600
 
 
 def test_every_region_has_a_long_record(session):
     regions = {(region.id, region.prefecture_code) for region in session.exec(select(RegionRecord))}
 
     assert regions == {
-        (place.region_id, place.prefecture_code)
-        for place in PLACES.values()
-        if place.has_long_record
+        (station.region_id, station.prefecture_code)
+        for station in STATIONS.values()
+        if station.has_long_record
     }
 
 
@@ -51,7 +51,7 @@ def test_climate_warms():
 
 
 def test_weather_persists_from_day_to_day():
-    days = generate_observations(PLACES["tokyo"], date(2010, 1, 1), date(2025, 12, 31))
+    days = generate_observations(STATIONS["tokyo"], date(2010, 1, 1), date(2025, 12, 31))
     # The seasonal cycle is flat in the second half of January.
     means = [elements.mean_c for day, elements in days if day.month == 1 and day.day > 15]
 
@@ -63,18 +63,18 @@ def test_record_has_a_few_gaps():
 
 
 @settings(max_examples=25)
-@given(st.sampled_from(list(PLACES.values())), st.dates(date(2010, 1, 1), date(2040, 1, 1)))
-def test_a_day_does_not_depend_on_the_generated_range(place, split_date):
+@given(st.sampled_from(list(STATIONS.values())), st.dates(date(2010, 1, 1), date(2040, 1, 1)))
+def test_a_day_does_not_depend_on_the_generated_range(station, split_date):
     first_date, last_date = split_date - timedelta(200), split_date + timedelta(200)
 
-    earlier_days = list(generate_observations(place, first_date, split_date))
-    later_days = list(generate_observations(place, split_date + timedelta(1), last_date))
+    earlier_days = list(generate_observations(station, first_date, split_date))
+    later_days = list(generate_observations(station, split_date + timedelta(1), last_date))
 
-    assert earlier_days + later_days == list(generate_observations(place, first_date, last_date))
+    assert earlier_days + later_days == list(generate_observations(station, first_date, last_date))
 
 
 def test_trial_station_has_17_years_up_to_yesterday(engine, client):
-    seed_demo_data(engine, TODAY, [PLACES["yokohama"]])
+    seed_demo_data(engine, TODAY, [STATIONS["yokohama"]])
 
     station = get_station(client, "demo-yokohama")
     assert station["isTrial"]
@@ -83,21 +83,21 @@ def test_trial_station_has_17_years_up_to_yesterday(engine, client):
 
 
 def test_trial_station_has_normals(engine, client):
-    seed_demo_data(engine, TODAY, [PLACES["yokohama"]])
+    seed_demo_data(engine, TODAY, [STATIONS["yokohama"]])
 
     assert len(client.get("/normals?stationId=demo-yokohama").json()["meanC"]) == 365
 
 
 def test_station_without_a_recorder_has_no_sunshine(engine, session):
-    seed_demo_data(engine, TODAY, [PLACES["hakone"]])
+    seed_demo_data(engine, TODAY, [STATIONS["hakone"]])
 
     assert session.exec(select(func.count(DailyObservation.sunshine_h))).one() == 0
 
 
 def test_later_start_tops_up_to_yesterday(engine, client):
-    seed_demo_data(engine, TODAY, [PLACES["otaru"]])
+    seed_demo_data(engine, TODAY, [STATIONS["otaru"]])
 
-    seed_demo_data(engine, date(2027, 1, 3), [PLACES["otaru"]])
+    seed_demo_data(engine, date(2027, 1, 3), [STATIONS["otaru"]])
 
     assert get_station(client, "demo-otaru")["lastObservationDate"] == "2027-01-02"
 

@@ -1,22 +1,18 @@
-from datetime import date
+from datetime import date, timedelta
 
 import pytest
 from sqlalchemy import text
 
 from minoribi.database import open_session
+from minoribi.imports import commands
 from minoribi.imports.datasets import DatasetKind
 from minoribi.imports.importer import ImportOptions, import_file
 from minoribi.imports.problems import ImportRefusedError
 from minoribi.imports.settings import ImportSettings
-from tests.support.worker_fixtures import (  # noqa: F401
-    redis_port,
-    redis_url,
-    start_process,
-    start_redis,
-)
+from tests.imports.files import join_lines
+from tests.support.accounts import OPERATOR_TOKEN
+from tests.support.fakes import TODAY
 
-TODAY = date(2026, 8, 25)
-OPERATOR_TOKEN = "operator-token-of-the-tests"
 TABLE_NAMES = {
     "stations": "station",
     "observations": "daily_observation",
@@ -95,3 +91,20 @@ def upload_file(operator_client, stations):
         )
 
     return upload_file
+
+
+@pytest.fixture
+def run_command(invoke_cli, stations, clock, monkeypatch):
+    monkeypatch.setattr(commands, "get_system_time", clock)
+    return invoke_cli
+
+
+@pytest.fixture
+def import_means(run_import):
+    def import_means(first_date, last_date, get_mean, station_id="tokyo"):
+        first_day, last_day = date.fromisoformat(first_date), date.fromisoformat(last_date)
+        days = (first_day + timedelta(index) for index in range((last_day - first_day).days + 1))
+        content = join_lines("date,mean_c", *(f"{day},{get_mean(day)}" for day in days))
+        run_import("observations", content, station_id=station_id)
+
+    return import_means

@@ -8,8 +8,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from minoribi.imports import cells
+from tests.support.fakes import TODAY
 
-TODAY = date(2026, 8, 25)
 TO_FULL_WIDTH = {code: code + 0xFEE0 for code in range(0x21, 0x7F)}
 
 parse_temperature = partial(cells.parse_number, minimum=-60, maximum=60, units=["°c"])
@@ -99,8 +99,8 @@ def test_any_text_gives_a_number_in_range_or_a_value_error(cell):
     ),
     st.sampled_from([{}, TO_FULL_WIDTH]),
 )
-def test_date_is_read_in_each_form(day, form, translation):
-    assert parse_date(form.format(day).translate(translation)) == day
+def test_date_is_read_in_each_format(day, template, translation):
+    assert parse_date(template.format(day).translate(translation)) == day
 
 
 @pytest.mark.parametrize(
@@ -124,7 +124,7 @@ def test_era_date_is_read(cell, expected):
         ("", "not a date"),
     ],
 )
-def test_wrong_date_names_its_cause(cell, cause):
+def test_invalid_date_names_its_cause(cell, cause):
     with pytest.raises(ValueError, match=cause):
         parse_date(cell)
 
@@ -139,8 +139,8 @@ def test_any_text_gives_a_past_date_or_a_value_error(cell):
     st.dates(date(2000, 1, 1), date(2000, 12, 31)),
     st.sampled_from(["{0:%m-%d}", "{0:%m%d}", "{0.month}/{0.day}", "{0.month}月{0.day}日"]),
 )
-def test_month_day_is_read_in_each_form(day, form):
-    assert cells.parse_month_day(form.format(day)) == f"{day:%m-%d}"
+def test_month_day_is_read_in_each_format(day, template):
+    assert cells.parse_month_day(template.format(day)) == f"{day:%m-%d}"
 
 
 def test_half_width_kana_become_full_width():

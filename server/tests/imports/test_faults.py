@@ -1,6 +1,5 @@
 """Interrupts real import processes after they have written their rows but not yet committed."""
 
-import os
 import sys
 from concurrent.futures import ThreadPoolExecutor
 
@@ -8,16 +7,16 @@ import pytest
 from sqlalchemy import text
 from sqlalchemy.exc import OperationalError
 
+from dev.processes import SERVER_DIRECTORY, build_environment, wait_until
 from minoribi.database import open_session
 from minoribi.imports.datasets import DatasetKind
 from minoribi.imports.importer import ImportOptions, import_file
 from minoribi.imports.jobs import RUN_PENDING_IMPORTS, run_pending_imports
 from minoribi.jobs.celery_queue import CeleryJobQueue
 from minoribi.jobs.settings import JobSettings
-from tests.imports.conftest import TODAY
 from tests.imports.files import build_long_observations, build_observations
 from tests.support.concurrency import run_simultaneously
-from tests.support.processes import SERVER_DIRECTORY, wait_until
+from tests.support.fakes import TODAY
 from tests.support.worker_fixtures import kill_process_group
 
 DAY_COUNT = 500
@@ -57,10 +56,7 @@ def import_breakpoint(engine, run_import):
 
 @pytest.fixture
 def start_module(start_process, settings, redis_url):
-    environment = os.environ | {
-        "DATABASE_URL": settings.database.libpq_url,
-        "SECRET_KEY": settings.accounts.secret_key.get_secret_value(),
-        "PUBLIC_URL": settings.accounts.public_url,
+    environment = build_environment(settings) | {
         "REDIS_URL": redis_url,
         "IMPORT_DIRECTORY": str(settings.imports.import_directory),
     }

@@ -37,7 +37,7 @@ def get_location(problem):
         ('tokyo,2026-07-02,"25,,,,', None, None, "malformed CSV"),
     ],
 )
-def test_wrong_observation_is_located(get_problems, line, column, value, cause):
+def test_invalid_observation_is_located(get_problems, line, column, value, cause):
     [problem] = get_problems("observations", build_observations(VALID_LINE, line))
 
     assert get_location(problem) == (3, column, value)
@@ -45,7 +45,7 @@ def test_wrong_observation_is_located(get_problems, line, column, value, cause):
 
 
 @pytest.mark.parametrize(
-    ("valid_cell", "wrong_cell", "column", "cause"),
+    ("valid_cell", "invalid_cell", "column", "cause"),
     [
         ("nerima", "neri ma", "station_id", "not an id"),
         ("nerima", "ebina", "station_id", "repeats line 2"),
@@ -57,12 +57,12 @@ def test_wrong_observation_is_located(get_problems, line, column, value, cause):
         ("false", "maybe", "has_sunshine", "not true or false"),
     ],
 )
-def test_wrong_station_is_located(get_problems, valid_cell, wrong_cell, column, cause):
-    line = NERIMA_LINE.replace(valid_cell, wrong_cell, 1)
+def test_invalid_station_is_located(get_problems, valid_cell, invalid_cell, column, cause):
+    line = NERIMA_LINE.replace(valid_cell, invalid_cell, 1)
 
     [problem] = get_problems("stations", join_lines(STATION_HEADER, EBINA_LINE, line))
 
-    assert get_location(problem) == (3, column, wrong_cell)
+    assert get_location(problem) == (3, column, invalid_cell)
     assert cause in problem.message
 
 
@@ -77,7 +77,7 @@ def test_wrong_station_is_located(get_problems, valid_cell, wrong_cell, column, 
         ("osaka,01-01,5,,,,", "station_id", "osaka", "364 of 365 days, the first being 01-02"),
     ],
 )
-def test_wrong_normal_is_located(get_problems, line, column, value, cause):
+def test_invalid_normal_is_located(get_problems, line, column, value, cause):
     [problem] = get_problems("normals", join_lines(*CLEAN_LINES["normals"], line))
 
     assert get_location(problem) == (367, column, value)
@@ -126,7 +126,7 @@ def test_maximum_below_the_stored_minimum_is_refused(run_import, get_problems):
         pytest.param("x" * 1_000_000, "a line is longer than", id="endless line"),
     ],
 )
-def test_wrong_layout_names_its_cause(get_problems, content, cause):
+def test_invalid_layout_names_its_cause(get_problems, content, cause):
     [problem] = get_problems("observations", content, station_id="tokyo")
 
     assert cause in problem.message
@@ -156,7 +156,7 @@ def test_line_numbers_count_titles_and_empty_rows(get_problems):
     assert get_problems("observations", content)[0].line_number == 5
 
 
-def test_every_wrong_cell_of_a_row_is_reported(get_problems):
+def test_every_invalid_cell_of_a_row_is_reported(get_problems):
     problems = get_problems("observations", build_observations("tokyo,2026-07-01,999,,,,25"))
 
     assert [problem.column for problem in problems] == ["mean_c", "sunshine_h"]

@@ -18,7 +18,7 @@ from tests.imports.files import (
 )
 
 VALID_FILE = build_observations("tokyo,2026-07-01,25.3,,,,")
-WRONG_FILE = build_observations("tokyo,2026-07-01,=1+1,,,,")
+INVALID_FILE = build_observations("tokyo,2026-07-01,=1+1,,,,")
 
 
 @pytest.fixture
@@ -67,17 +67,26 @@ def test_uploads_run_in_order(upload_file, job_context, read_table):
 
 
 def test_refused_upload_names_its_first_problem(complete_upload):
-    job = complete_upload(WRONG_FILE)
+    job = complete_upload(INVALID_FILE)
 
     assert job["status"] == "refused"
     assert job["message"].startswith("morning.csv, line 2, column 'mean_c'")
 
 
-def test_error_report_locates_problems_and_keeps_formulas_as_text(complete_upload, operator_client):
-    response = operator_client.get(f"/imports/{complete_upload(WRONG_FILE)['id']}/errors")
+@pytest.fixture
+def error_report_row(complete_upload, operator_client):
+    response = operator_client.get(f"/imports/{complete_upload(INVALID_FILE)['id']}/errors")
+    return next(csv.DictReader(io.StringIO(response.content.decode("utf-8-sig"))))
 
-    rows = list(csv.reader(io.StringIO(response.content.decode("utf-8-sig"))))
-    assert rows[1][:4] == ["morning.csv", "2", "mean_c", "'=1+1"]
+
+def test_error_report_locates_the_problem(error_report_row):
+    location = [error_report_row[name] for name in ("file", "line", "column")]
+
+    assert location == ["morning.csv", "2", "mean_c"]
+
+
+def test_error_report_keeps_a_formula_as_text(error_report_row):
+    assert error_report_row["value"] == "'=1+1"
 
 
 def test_successful_upload_has_no_error_report(complete_upload, operator_client):
@@ -97,7 +106,7 @@ def test_finished_upload_is_deleted_from_disk(complete_upload, settings):
 
 
 def test_job_and_report_expire(complete_upload, operator_client, job_context, clock, settings):
-    job = complete_upload(WRONG_FILE)
+    job = complete_upload(INVALID_FILE)
     [report_path] = settings.imports.import_directory.iterdir()
     os.utime(report_path, (clock.now.timestamp(), clock.now.timestamp()))
     clock.advance_time(RETENTION + timedelta(days=1))
@@ -172,7 +181,7 @@ def test_upload_above_the_size_limit_is_refused(upload_file):
         {"kind": "stations", "clearMissing": True},
     ],
 )
-def test_wrong_parameter_is_refused(upload_file, parameters):
+def test_invalid_parameter_is_refused(upload_file, parameters):
     assert upload_file(VALID_FILE, **parameters).json()["code"] == "validation_failed"
 
 

@@ -1,4 +1,4 @@
-"""Reads the demo stations from places.txt."""
+"""Reads the demo stations from stations.txt."""
 
 from dataclasses import dataclass
 from pathlib import Path
@@ -6,15 +6,15 @@ from pathlib import Path
 DEMO_ID_PREFIX = "demo-"
 TRIAL_STATION_ID = "demo-yokohama"
 
-PLACES_PATH = Path(__file__).with_name("places.txt")
+STATIONS_PATH = Path(__file__).with_name("stations.txt")
 LONG_RECORD_REGION_IDS = {"kanagawa", "tokyo", "osaka"}
-# Every eighth place of a region has no sunshine recorder; in Kanagawa that is Hakone.
+# Every eighth station of a region has no sunshine recorder; in Kanagawa that is Hakone.
 NO_SUNSHINE_INTERVAL = 8
 
 
 @dataclass(frozen=True)
-class Place:
-    station_id: str
+class DemoStation:
+    id: str
     region_id: str
     prefecture_code: int
     name: str
@@ -27,19 +27,19 @@ class Place:
     has_long_record: bool
 
 
-def load_places() -> list[Place]:
-    places: dict[str, Place] = {}
+def load_demo_stations() -> list[DemoStation]:
+    stations: dict[str, DemoStation] = {}
     # The first block is the file's format description.
-    for section in PLACES_PATH.read_text(encoding="utf-8").split("\n\n")[1:]:
+    for section in STATIONS_PATH.read_text(encoding="utf-8").split("\n\n")[1:]:
         heading, *lines = section.splitlines()
         region_id, prefecture_code = heading.strip("[]").split()
-        for position, line in enumerate(lines, start=1):
+        for station_number, line in enumerate(lines, start=1):
             name, name_kana, romaji, lat, lon, elevation_m = line.split()
             station_id = DEMO_ID_PREFIX + romaji.lower().replace("_", "-")
-            if station_id in places:
+            if station_id in stations:
                 station_id = f"{station_id}-{region_id}"
-            places[station_id] = Place(
-                station_id=station_id,
+            stations[station_id] = DemoStation(
+                id=station_id,
                 region_id=region_id,
                 prefecture_code=int(prefecture_code),
                 name=name,
@@ -48,7 +48,7 @@ def load_places() -> list[Place]:
                 lat=float(lat),
                 lon=float(lon),
                 elevation_m=float(elevation_m),
-                has_sunshine=position % NO_SUNSHINE_INTERVAL != 0,
-                has_long_record=position == 1 or region_id in LONG_RECORD_REGION_IDS,
+                has_sunshine=station_number % NO_SUNSHINE_INTERVAL != 0,
+                has_long_record=station_number == 1 or region_id in LONG_RECORD_REGION_IDS,
             )
-    return list(places.values())
+    return list(stations.values())
