@@ -187,6 +187,12 @@ describe('after the plan has expired', () => {
     expect(screen.getByTestId('last-result')).toHaveTextContent(/12 Sep/);
   });
 
+  test('the last result says what its date is', async () => {
+    await expirePlan();
+    await openDetail();
+    expect(screen.getByTestId('last-result')).toHaveTextContent(/^Reaches 1,000 °C·days/);
+  });
+
   test('the detail screen offers no change', async () => {
     await expirePlan();
     await openDetail();

@@ -152,7 +152,7 @@ describe('the list', () => {
 
   test('has no search field while it is short', async () => {
     await renderTrial(createPlots(7));
-    expect(screen.queryByLabelText('Filter by name or station')).toBeNull();
+    expect(screen.queryByLabelText('Name or station')).toBeNull();
   });
 
   test.each([
@@ -163,14 +163,14 @@ describe('the list', () => {
       ...createPlots(8, (index) => (index === 3 ? { stationId: STATION_IDS.ebina } : {})),
       FINISHED,
     ]);
-    fireEvent.changeText(screen.getByLabelText('Filter by name or station'), query);
+    fireEvent.changeText(screen.getByLabelText('Name or station'), query);
     await settle();
     expect(listCardNames()).toEqual(expectedNames);
   });
 
   test('says so when nothing matches the search', async () => {
     await renderTrial(createPlots(8));
-    fireEvent.changeText(screen.getByLabelText('Filter by name or station'), 'orchard');
+    fireEvent.changeText(screen.getByLabelText('Name or station'), 'orchard');
     await settle();
     expect(screen.getByText('No matching simulations')).toBeOnTheScreen();
   });

@@ -112,7 +112,7 @@ test('a fully observed period says that it rests on observations alone', async (
   await openSetup({ arrange });
   await choosePeriod('2026-03-01', '2026-03-03');
   await press('Run');
-  expect(screen.getByText('Calculated from observations alone')).toBeOnTheScreen();
+  expect(screen.getByText('Observations only')).toBeOnTheScreen();
 });
 
 test('a target that is not reached says from which date normals are used', async () => {

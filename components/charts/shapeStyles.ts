@@ -8,7 +8,7 @@ type LineStyle = Pick<PathProps, 'strokeDasharray' | 'strokeOpacity'> & { stroke
 export const LINE_STYLES: Record<LineVariant, LineStyle> = {
   solid: { strokeWidth: 2.25 },
   dotted: { strokeWidth: 2, strokeDasharray: [0.1, 4.5] },
-  thin: { strokeWidth: 1.25, strokeOpacity: 0.6 },
+  thin: { strokeWidth: 1.25, strokeOpacity: 0.75 },
   dashed: { strokeWidth: 1.25, strokeDasharray: [5, 4] },
 };
 

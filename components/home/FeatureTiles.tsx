@@ -10,6 +10,7 @@ import { HeroCard } from '@/components/ui/HeroCard';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useSimulatorNavigation } from '@/hooks/useSimulatorNavigation';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -23,7 +24,8 @@ interface TileProps {
 }
 
 function Tile({ icon, title, subtitle, isAccented = false, onPress }: TileProps) {
-  const padding = useIsNarrow() ? SPACING.gap : SPACING.gutter;
+  const isLargeText = useIsLargeText();
+  const padding = useIsNarrow() && !isLargeText ? SPACING.gap : SPACING.gutter;
   const Container = isAccented ? HeroCard : Card;
   return (
     <Container onPress={onPress} accessibilityLabel={title} style={[styles.tile, { padding }]}>

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EqualColumns } from '@/components/ui/EqualColumns';
+import { Paragraph } from '@/components/ui/Paragraph';
 import { SPACING } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useRedux';
 import { useToast } from '@/hooks/useToast';
@@ -31,9 +32,9 @@ export function UploadOffer() {
       <AppText role="heading" variant="heading">
         {translate('home.upload.title', { count: trialSimulations.length })}
       </AppText>
-      <AppText variant="secondary" color="muted" style={styles.message}>
+      <Paragraph variant="secondary" color="muted" style={styles.message}>
         {translate('home.upload.message')}
-      </AppText>
+      </Paragraph>
       <EqualColumns>
         <Button
           variant="secondary"

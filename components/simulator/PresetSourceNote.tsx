@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { Paragraph } from '@/components/ui/Paragraph';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/theme';
 import { type Preset, PRESET_SOURCE_URLS } from '@/domain/presets';
@@ -17,9 +18,9 @@ export function PresetSourceNote({ preset }: { preset: Preset }): ReactElement {
 
   return (
     <View style={styles.note}>
-      <AppText variant="secondary" color="muted">
+      <Paragraph variant="secondary" color="muted">
         {translate(`simulator.presets.${preset.isRoughGuide ? 'roughCaution' : 'caution'}`)}
-      </AppText>
+      </Paragraph>
       <Touchable
         role="link"
         onPress={() => openUrl(PRESET_SOURCE_URLS[preset.source])}

@@ -19,7 +19,7 @@ export const home: Translation<typeof source> = {
   simulator: { title: 'Accumulation simulator', subtitle: 'Predict a date' },
   savedTitle: 'Saved simulations',
   exportAll: 'Export all as CSV',
-  searchPlaceholder: 'Filter by name or station',
+  searchPlaceholder: 'Name or station',
   noMatchTitle: 'No matching simulations',
   noMatchMessage: 'Try another name or station.',
   finished: 'Finished (%{count})',
@@ -45,7 +45,7 @@ export const home: Translation<typeof source> = {
       'The server didn’t accept a change. It is kept on this phone: edit and save it again, or delete it.',
     limitReached:
       'Your account holds as many simulations as it can. Delete some that you no longer need.',
-    listFailedTitle: 'Couldn’t refresh this list',
+    listFailedTitle: 'Couldn’t refresh the list',
     storageUnreadable:
       'The data on this phone couldn’t be read, and new changes can’t be kept. Close the app and open it again.',
     storageFull:

@@ -52,7 +52,7 @@ export const saved: Translation<typeof source> = {
     upload: 'Upload to your account',
     uploadHint: 'This simulation is saved only on this phone.',
     deleteTitle: 'Delete this simulation?',
-    deleteMessage: '“%{name}” will be deleted. This can’t be undone.',
+    deleteMessage: '“%{name}” will be deleted.\nThis can’t be undone.',
     deleted: 'Deleted',
     missingTitle: 'This simulation has been deleted',
     missingMessage: 'It may have been deleted on another phone.',

@@ -29,7 +29,7 @@ export const search: Translation<typeof source> = {
   promptTitle: 'Choose a period',
   promptMessage: 'See each day up to yesterday as a graph or a table.',
   noStation: 'No station is selected',
-  notObservedMessage: 'For sunshine, choose another station nearby.',
+  notObservedMessage: 'Choose another station nearby.',
   offlineMessage: 'Your dates are kept.',
   noObservations: 'No observations in this period',
   noObservationsMessage: 'Try other dates or another station.',

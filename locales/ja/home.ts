@@ -2,7 +2,8 @@ export const home = {
   title: 'ホーム',
   account: 'アカウント',
   latestDay: {
-    yesterday: '%{station}の昨日',
+    // The word joiner keeps a long station name from stranding 日.
+    yesterday: '%{station}の昨\u2060日',
     latest: '%{station}の最新の観測',
     againstNormal: '平年差 %{difference}℃',
     mean: '平均気温',

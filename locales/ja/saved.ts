@@ -14,8 +14,8 @@ export const saved = {
     done: '保存しました',
   },
   card: {
-    from: '%{date} から',
-    until: '%{date} まで',
+    from: '%{date}\u00A0から',
+    until: '%{date}\u00A0まで',
     daysLeft: 'あと%{count}日',
     daysAgo: '%{count}日前',
     reached: '到達しました',

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'baseline',
-    columnGap: SPACING.tight,
+    columnGap: 6,
   },
   figureText: { flexShrink: 1 },
 });

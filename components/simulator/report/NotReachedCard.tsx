@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Paragraph } from '@/components/ui/Paragraph';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SPACING } from '@/constants/theme';
 import type { SimulationResult } from '@/domain/simulation';
@@ -24,13 +25,13 @@ export function NotReachedCard({ targetCD, result }: NotReachedCardProps): React
       <AppText role="heading" variant="headline">
         {translate('results.notReached.title')}
       </AppText>
-      <AppText>
+      <Paragraph>
         {translate('results.notReached.message', {
           count: result.dailyValues.length,
           total: formatNumber(result.resultTotal),
           target: formatCompactNumber(targetCD),
         })}
-      </AppText>
+      </Paragraph>
       <ProgressBar
         fraction={result.resultTotal / targetCD}
         accessibilityLabel={translate('results.hero.progress')}
