@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/theme';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { playSelectionHaptic } from '@/utils/haptics';
 
@@ -31,7 +30,6 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps) {
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
   const color = isSelected ? 'onInverse' : 'text';
   return (
     <Touchable
@@ -43,7 +41,7 @@ export function Chip({
         playSelectionHaptic();
         onPress();
       }}
-      style={[styles.chip, isNarrow && styles.narrow, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} size={15} color={color} />}
       <AppText variant="secondaryStrong" color={color} style={styles.label}>
@@ -62,12 +60,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.tight,
-    paddingHorizontal: SPACING.gap,
+    paddingHorizontal: 10,
     paddingVertical: SPACING.tight,
     borderRadius: RADII.pill,
     backgroundColor: colors.raised,
   },
-  narrow: { paddingHorizontal: 10 },
   selected: { backgroundColor: colors.inverse },
   label: { flexShrink: 1 },
 }));

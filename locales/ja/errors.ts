@@ -9,7 +9,7 @@ export const errors = {
   exportFailed: 'ファイルを書き出せませんでした。\nもう一度お試しください。',
   /** Keyed by API error code. */
   codes: {
-    offline: 'オフラインです。\n電波の届く場所でお試しください。',
+    offline: 'オフラインです。\n通信状態を確かめてください。',
     timeout: '時間内に応答がありませんでした。\n通信状態を確かめてください。',
     server_error: 'サーバーで問題が起きました。\n少し待ってからお試しください。',
     validation_failed: '入力した内容をご確認ください。',

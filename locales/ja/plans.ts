@@ -30,8 +30,8 @@ export const plans = {
     until: '%{date}まで',
     endedOn: '%{date}に終了',
     noPrefecture: '都道府県が未選択',
-    expired: '%{plan}は%{date}に終了しました。保存したシミュレーションは残っています。',
-    revoked: '%{plan}は返金により終了しました。保存したシミュレーションは残っています。',
+    expired: '%{plan}は%{date}に終了しました。\n保存した内容は残っています。',
+    revoked: '%{plan}は返金により終了しました。\n保存した内容は残っています。',
     manage: '解約・お支払いの管理',
     manageIn: '%{store}を開く',
     otherStore:
