@@ -22,7 +22,7 @@ export const charts = {
   notObserved: 'この地点では観測していません',
   viewToggle: '表示の切り替え',
   date: '日付',
-  labelWithUnit: '%{label}（%{unit}）',
+  labelWithUnit: '%{label}(%{unit})',
   summary: {
     chart: '%{title}のグラフ、%{period}。',
     extremes: '%{label}は最小 %{minimum}、最大 %{maximum} %{unit}。',

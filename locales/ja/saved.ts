@@ -36,7 +36,7 @@ export const saved = {
     unsent: '未送信',
   },
   detail: {
-    title: 'シミュレーション',
+    title: '保存した結果',
     edit: '条件を変える',
     rerun: '再計算',
     rerunDone: '最新のデータで計算しました',

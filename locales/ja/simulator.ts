@@ -48,15 +48,15 @@ export const simulator = {
     title: '詳しい設定',
     subtitle: '計算方法・上限・気温の補正',
     method: '基準温度の使い方',
-    methodExample: '基準 10℃ で 18℃ の日は %{contribution} を足します',
+    methodExample: '基準 10℃なら 18℃の日は +%{contribution}',
     methodWithoutBase: '基準温度の使い方（入力した場合）',
     secondTargetHint: '入力すると、適期が終わる日も求めます。',
-    upperCutoffHint: 'これより暑い日は、この温度として数えます。',
-    fieldOffsetHint: '観測地点との差です。涼しいほ場はマイナスに。',
+    upperCutoffHint: 'これより暑い日は、この温度で数えます。',
+    fieldOffsetHint: '観測地点との差。涼しいほ場はマイナス。',
     forecastOffsetHint: '平年値に足します。高温の予報なら +2 など。',
   },
   baseMethods: {
-    threshold: '基準温度を超えた日の気温をそのまま足す',
+    threshold: '超えた日の気温をそのまま足す',
     subtract: '基準温度を引いた分を足す',
   },
   elevation: {
@@ -78,7 +78,7 @@ export const simulator = {
   presets: {
     choose: '作物から選ぶ',
     chooseSubtitle: '水稲・スイカ・害虫など',
-    message: '公表されている値です。あとから変えられます。',
+    message: '公表値です。あとから変えられます。',
     clear: '選択を外す',
     nameWithRegion: '%{crop}（%{region}）',
     details: '%{start}から%{end}まで %{target} ℃・日',

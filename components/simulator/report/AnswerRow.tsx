@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexShrink: 1,
     alignItems: 'baseline',
-    columnGap: 6,
+    columnGap: SPACING.tight,
   },
   figureText: { flexShrink: 1 },
 });

@@ -8,7 +8,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePresetTexts } from '@/hooks/usePresetTexts';
 import { useTranslation } from '@/hooks/useTranslation';
 
-import { PRESET_CATEGORY_ICONS } from '../presetIcons';
 import { PresetSourceNote } from '../PresetSourceNote';
 
 /** The preset's published figure and source, and the way to the calculation guide. */
@@ -20,11 +19,7 @@ export function ReferencesCard({ presetId }: { presetId: string | null }): React
   return (
     <ListCard>
       {preset && (
-        <ListRow
-          icon={PRESET_CATEGORY_ICONS[preset.category]}
-          title={formatPresetName(preset)}
-          subtitle={formatPresetDetails(preset)}
-        />
+        <ListRow title={formatPresetName(preset)} subtitle={formatPresetDetails(preset)} />
       )}
       {preset && <PresetSourceNote preset={preset} />}
       <ListRow

@@ -4,6 +4,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { findPreset, type Preset } from '@/domain/presets';
 import { applyPreset } from '@/domain/simulationForm';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { usePresetTexts } from '@/hooks/usePresetTexts';
 import type { SimulationFormState } from '@/hooks/useSimulationForm';
 import { useToday } from '@/hooks/useToday';
@@ -18,6 +19,7 @@ export function PresetCard({ form, updateForm }: SimulationFormState): ReactElem
   const { translate } = useTranslation();
   const { formatPresetName, formatPresetDetails } = usePresetTexts();
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const trackEvent = useTrackEvent();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const preset = findPreset(form.presetId);
@@ -37,7 +39,7 @@ export function PresetCard({ form, updateForm }: SimulationFormState): ReactElem
     <>
       <ListCard>
         <ListRow
-          icon={PRESET_CATEGORY_ICONS[preset?.category ?? 'rice']}
+          icon={preset && isNarrow ? undefined : PRESET_CATEGORY_ICONS[preset?.category ?? 'rice']}
           title={preset ? formatPresetName(preset) : translate('simulator.presets.choose')}
           subtitle={
             preset ? formatPresetDetails(preset) : translate('simulator.presets.chooseSubtitle')
