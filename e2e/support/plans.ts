@@ -8,7 +8,7 @@ import { createClientHeaders, type Device, TEST_PASSWORD } from './device';
 import { expect } from './fixtures';
 import { openStationPicker, searchStation } from './stationPicker';
 
-export const PREFECTURE_PRICE = { price: '¥1,200' };
+const PREFECTURE_PRICE = { price: '¥1,200' };
 export const ALL_PRICE = { price: '¥3,600' };
 
 export interface Customer {
