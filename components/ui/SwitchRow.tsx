@@ -1,17 +1,16 @@
 import { Switch } from 'react-native';
 
-import { LIGHT_THEME } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
 
 import { type RowContent, RowLayout } from './RowLayout';
 
-// The thumb is white in both themes, so the active track keeps the dark green. react-native-web
+// The thumb is white in both themes, so the track has the same two colours too. react-native-web
 // colours the active thumb from a separate prop, which a phone ignores.
 const THUMB_COLORS = {
   thumbColor: LIGHT_THEME.colors.card,
   activeThumbColor: LIGHT_THEME.colors.card,
 };
-const ACTIVE_TRACK_COLOR = LIGHT_THEME.colors.accentText;
+const TRACK_COLORS = { false: DARK_THEME.colors.muted, true: LIGHT_THEME.colors.accentText };
 
 interface SwitchRowProps extends RowContent {
   value: boolean;
@@ -20,7 +19,6 @@ interface SwitchRowProps extends RowContent {
 }
 
 export function SwitchRow({ value, onChange, isDisabled = false, ...content }: SwitchRowProps) {
-  const { colors } = useTheme();
   return (
     <RowLayout {...content}>
       <Switch
@@ -29,7 +27,7 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...content }: S
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}
-        trackColor={{ false: colors.muted, true: ACTIVE_TRACK_COLOR }}
+        trackColor={TRACK_COLORS}
         {...THUMB_COLORS}
       />
     </RowLayout>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_DURATION_MS, RADII, SPACING } from '@/constants/theme';
 import { ToastContext } from '@/contexts/ToastContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -13,11 +14,13 @@ import { AppText } from './AppText';
 const TOAST_DURATION_MS = 3500;
 /** Clears two stacked buttons at the bottom of a screen. */
 const TOAST_BOTTOM_OFFSET = 148;
+const LARGE_TEXT_TOAST_BOTTOM_OFFSET = 204;
 
 /** Shows the messages of `useToast` above the navigator, so that they outlive a screen change. */
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomOffset = useIsLargeText() ? LARGE_TEXT_TOAST_BOTTOM_OFFSET : TOAST_BOTTOM_OFFSET;
   // An object, so that repeating a message restarts its timeout.
   const [toast, setToast] = useState<{ message: string } | null>(null);
   const showToast = useCallback((message: string) => setToast({ message }), []);
@@ -33,7 +36,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.anchor, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
+        <View style={[styles.anchor, { bottom: insets.bottom + bottomOffset }]}>
           <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.toast}>
             <AppText variant="secondaryStrong" color="onInverse" align="center">
               {toast.message}
