@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+import { clampValue } from '@/components/charts/geometry/plotFrame';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
 
 import type { DailyTable } from './dailyTable';
@@ -22,13 +23,12 @@ const COMPACT_CELLS_WIDTH = 260;
 export function useTableLayout({ columns }: DailyTable): TableLayout {
   const { width, fontScale } = useWindowDimensions();
   const isCompact = columns.length > MAX_BODY_TEXT_COLUMN_COUNT;
+  const { maxFontScale } = TEXT_VARIANTS.body;
   return {
-    isStacked:
-      columns.length > 1 &&
-      width / fontScale < MIN_SINGLE_LINE_WIDTHS[isCompact ? 'compact' : 'regular'],
+    isStacked: width / fontScale < MIN_SINGLE_LINE_WIDTHS[isCompact ? 'compact' : 'regular'],
     maxCellFontScale: isCompact
-      ? Math.max(width / COMPACT_CELLS_WIDTH, 1)
-      : TEXT_VARIANTS.body.maxFontScale,
+      ? clampValue(width / COMPACT_CELLS_WIDTH, 1, maxFontScale)
+      : maxFontScale,
     regularVariant: isCompact ? 'secondary' : 'body',
     strongVariant: isCompact ? 'secondaryStrong' : 'bodyStrong',
   };

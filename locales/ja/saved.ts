@@ -6,7 +6,7 @@ export const saved = {
     tooLong: '名前は%{limit}文字以内で入力してください',
   },
   save: {
-    title: 'シミュレーションを保存',
+    title: '結果を保存',
     editTitle: '変更を保存',
     followsToday: '結果はホームで毎日更新されます。',
     fixedReference: '基準日を%{date}に固定したまま保存します。',
@@ -51,7 +51,7 @@ export const saved = {
     deleteTitle: '削除しますか？',
     deleteMessage: '「%{name}」を削除します。\n元には戻せません。',
     deleted: '削除しました',
-    missingTitle: 'すでに削除されています',
+    missingTitle: '削除されています',
     missingMessage: 'ほかの端末で削除されたようです。',
     backToHome: 'ホームに戻る',
   },

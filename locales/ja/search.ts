@@ -23,7 +23,7 @@ export const search = {
     endBeforeStart: '終了日は開始日以降にしてください',
     tooLong: '期間は%{maxDayCount}日以内にしてください',
   },
-  promptTitle: '期間を選んで表示します',
+  promptTitle: '期間を選んで表示',
   promptMessage: '昨日までの観測値を確認できます。',
   noStation: '観測地点を選んでください',
   notObservedMessage: '近くの別の地点を選んでください。',
