@@ -1,11 +1,11 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-  "weather",
-  "simulations",
-  "billing",
-  "account",
-  "usage",
-  "health",
+  'weather',
+  'simulations',
+  'billing',
+  'account',
+  'usage',
+  'health',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -15,35 +15,29 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       listStations: build.query<ListStationsApiResponse, ListStationsApiArg>({
         query: () => ({ url: `/stations` }),
-        providesTags: ["weather"],
+        providesTags: ['weather'],
       }),
-      getObservations: build.query<
-        GetObservationsApiResponse,
-        GetObservationsApiArg
-      >({
+      getObservations: build.query<GetObservationsApiResponse, GetObservationsApiArg>({
         query: (queryArg) => ({
           url: `/observations`,
           params: {
             stationId: queryArg.stationId,
-            from: queryArg["from"],
+            from: queryArg['from'],
             to: queryArg.to,
           },
         }),
-        providesTags: ["weather"],
+        providesTags: ['weather'],
       }),
-      getMeanHistory: build.query<
-        GetMeanHistoryApiResponse,
-        GetMeanHistoryApiArg
-      >({
+      getMeanHistory: build.query<GetMeanHistoryApiResponse, GetMeanHistoryApiArg>({
         query: (queryArg) => ({
           url: `/observations/means`,
           params: {
             stationId: queryArg.stationId,
-            from: queryArg["from"],
+            from: queryArg['from'],
             to: queryArg.to,
           },
         }),
-        providesTags: ["weather"],
+        providesTags: ['weather'],
       }),
       getNormals: build.query<GetNormalsApiResponse, GetNormalsApiArg>({
         query: (queryArg) => ({
@@ -52,71 +46,50 @@ const injectedRtkApi = api
             stationId: queryArg.stationId,
           },
         }),
-        providesTags: ["weather"],
+        providesTags: ['weather'],
       }),
-      listSimulations: build.query<
-        ListSimulationsApiResponse,
-        ListSimulationsApiArg
-      >({
+      listSimulations: build.query<ListSimulationsApiResponse, ListSimulationsApiArg>({
         query: () => ({ url: `/simulations` }),
-        providesTags: ["simulations"],
+        providesTags: ['simulations'],
       }),
-      createSimulation: build.mutation<
-        CreateSimulationApiResponse,
-        CreateSimulationApiArg
-      >({
+      createSimulation: build.mutation<CreateSimulationApiResponse, CreateSimulationApiArg>({
         query: (queryArg) => ({
           url: `/simulations`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.simulationCreate,
         }),
-        invalidatesTags: ["simulations"],
+        invalidatesTags: ['simulations'],
       }),
-      updateSimulation: build.mutation<
-        UpdateSimulationApiResponse,
-        UpdateSimulationApiArg
-      >({
+      updateSimulation: build.mutation<UpdateSimulationApiResponse, UpdateSimulationApiArg>({
         query: (queryArg) => ({
           url: `/simulations/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.simulationUpdate,
         }),
-        invalidatesTags: ["simulations"],
+        invalidatesTags: ['simulations'],
       }),
-      deleteSimulation: build.mutation<
-        DeleteSimulationApiResponse,
-        DeleteSimulationApiArg
-      >({
+      deleteSimulation: build.mutation<DeleteSimulationApiResponse, DeleteSimulationApiArg>({
         query: (queryArg) => ({
           url: `/simulations/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["simulations"],
+        invalidatesTags: ['simulations'],
       }),
-      getEntitlement: build.query<
-        GetEntitlementApiResponse,
-        GetEntitlementApiArg
-      >({
+      getEntitlement: build.query<GetEntitlementApiResponse, GetEntitlementApiArg>({
         query: () => ({ url: `/entitlement` }),
-        providesTags: ["billing"],
+        providesTags: ['billing'],
       }),
-      verifyPurchase: build.mutation<
-        VerifyPurchaseApiResponse,
-        VerifyPurchaseApiArg
-      >({
+      verifyPurchase: build.mutation<VerifyPurchaseApiResponse, VerifyPurchaseApiArg>({
         query: (queryArg) => ({
           url: `/purchases/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.purchaseReceipt,
         }),
-        invalidatesTags: ["billing"],
+        invalidatesTags: ['billing'],
       }),
-      getPrefectureChoice: build.query<
-        GetPrefectureChoiceApiResponse,
-        GetPrefectureChoiceApiArg
-      >({
+      getPrefectureChoice: build.query<GetPrefectureChoiceApiResponse, GetPrefectureChoiceApiArg>({
         query: () => ({ url: `/prefecture-choice` }),
-        providesTags: ["billing"],
+        providesTags: ['billing'],
       }),
       setPrefectureChoice: build.mutation<
         SetPrefectureChoiceApiResponse,
@@ -124,37 +97,34 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/prefecture-choice`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.prefectureChoiceUpdate,
         }),
-        invalidatesTags: ["billing"],
+        invalidatesTags: ['billing'],
       }),
       signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
         query: (queryArg) => ({
           url: `/auth/signup`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.signUpRequest,
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ['account'],
       }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({
           url: `/auth/signin`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.signInRequest,
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ['account'],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/signout`, method: "POST" }),
-        invalidatesTags: ["account"],
+        query: () => ({ url: `/auth/signout`, method: 'POST' }),
+        invalidatesTags: ['account'],
       }),
-      resendConfirmation: build.mutation<
-        ResendConfirmationApiResponse,
-        ResendConfirmationApiArg
-      >({
-        query: () => ({ url: `/auth/confirmation-mail`, method: "POST" }),
-        invalidatesTags: ["account"],
+      resendConfirmation: build.mutation<ResendConfirmationApiResponse, ResendConfirmationApiArg>({
+        query: () => ({ url: `/auth/confirmation-mail`, method: 'POST' }),
+        invalidatesTags: ['account'],
       }),
       requestPasswordReset: build.mutation<
         RequestPasswordResetApiResponse,
@@ -162,75 +132,54 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/auth/password-reset`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.passwordResetRequest,
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ['account'],
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/account` }),
-        providesTags: ["account"],
+        providesTags: ['account'],
       }),
-      deleteAccount: build.mutation<
-        DeleteAccountApiResponse,
-        DeleteAccountApiArg
-      >({
-        query: () => ({ url: `/account`, method: "DELETE" }),
-        invalidatesTags: ["account"],
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: () => ({ url: `/account`, method: 'DELETE' }),
+        invalidatesTags: ['account'],
       }),
-      updateAccount: build.mutation<
-        UpdateAccountApiResponse,
-        UpdateAccountApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/account`,
-          method: "PATCH",
-          body: queryArg.accountUpdate,
-        }),
-        invalidatesTags: ["account"],
+      updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
+        query: (queryArg) => ({ url: `/account`, method: 'PATCH', body: queryArg.accountUpdate }),
+        invalidatesTags: ['account'],
       }),
-      createEvents: build.mutation<CreateEventsApiResponse, CreateEventsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/events`,
-            method: "POST",
-            body: queryArg.usageEventBatch,
-          }),
-          invalidatesTags: ["usage"],
-        },
-      ),
+      createEvents: build.mutation<CreateEventsApiResponse, CreateEventsApiArg>({
+        query: (queryArg) => ({ url: `/events`, method: 'POST', body: queryArg.usageEventBatch }),
+        invalidatesTags: ['usage'],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ["health"],
+        providesTags: ['health'],
       }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
-export type ListStationsApiResponse =
-  /** status 200 Successful Response */ StationCatalog;
+export type ListStationsApiResponse = /** status 200 Successful Response */ StationCatalog;
 export type ListStationsApiArg = void;
-export type GetObservationsApiResponse =
-  /** status 200 Successful Response */ ObservationSeries;
+export type GetObservationsApiResponse = /** status 200 Successful Response */ ObservationSeries;
 export type GetObservationsApiArg = {
   stationId: string;
   from: string;
   to: string;
 };
-export type GetMeanHistoryApiResponse =
-  /** status 200 Successful Response */ MeanSeries;
+export type GetMeanHistoryApiResponse = /** status 200 Successful Response */ MeanSeries;
 export type GetMeanHistoryApiArg = {
   stationId: string;
   from: string;
   to: string;
 };
-export type GetNormalsApiResponse =
-  /** status 200 Successful Response */ NormalSeries;
+export type GetNormalsApiResponse = /** status 200 Successful Response */ NormalSeries;
 export type GetNormalsApiArg = {
   stationId: string;
 };
-export type ListSimulationsApiResponse =
-  /** status 200 Successful Response */ Simulation[];
+export type ListSimulationsApiResponse = /** status 200 Successful Response */ Simulation[];
 export type ListSimulationsApiArg = void;
 export type CreateSimulationApiResponse =
   | /** status 200 The id was already stored */ Simulation
@@ -238,8 +187,7 @@ export type CreateSimulationApiResponse =
 export type CreateSimulationApiArg = {
   simulationCreate: SimulationCreate;
 };
-export type UpdateSimulationApiResponse =
-  /** status 200 Successful Response */ Simulation;
+export type UpdateSimulationApiResponse = /** status 200 Successful Response */ Simulation;
 export type UpdateSimulationApiArg = {
   id: string;
   simulationUpdate: SimulationUpdate;
@@ -248,29 +196,23 @@ export type DeleteSimulationApiResponse = unknown;
 export type DeleteSimulationApiArg = {
   id: string;
 };
-export type GetEntitlementApiResponse =
-  /** status 200 Successful Response */ Entitlement | null;
+export type GetEntitlementApiResponse = /** status 200 Successful Response */ Entitlement | null;
 export type GetEntitlementApiArg = void;
-export type VerifyPurchaseApiResponse =
-  /** status 200 Successful Response */ Entitlement | null;
+export type VerifyPurchaseApiResponse = /** status 200 Successful Response */ Entitlement | null;
 export type VerifyPurchaseApiArg = {
   purchaseReceipt: PurchaseReceipt;
 };
-export type GetPrefectureChoiceApiResponse =
-  /** status 200 Successful Response */ PrefectureChoice;
+export type GetPrefectureChoiceApiResponse = /** status 200 Successful Response */ PrefectureChoice;
 export type GetPrefectureChoiceApiArg = void;
-export type SetPrefectureChoiceApiResponse =
-  /** status 200 Successful Response */ PrefectureChoice;
+export type SetPrefectureChoiceApiResponse = /** status 200 Successful Response */ PrefectureChoice;
 export type SetPrefectureChoiceApiArg = {
   prefectureChoiceUpdate: PrefectureChoiceUpdate;
 };
-export type SignUpApiResponse =
-  /** status 201 Successful Response */ AuthSession;
+export type SignUpApiResponse = /** status 201 Successful Response */ AuthSession;
 export type SignUpApiArg = {
   signUpRequest: SignUpRequest;
 };
-export type SignInApiResponse =
-  /** status 200 Successful Response */ AuthSession;
+export type SignInApiResponse = /** status 200 Successful Response */ AuthSession;
 export type SignInApiArg = {
   signInRequest: SignInRequest;
 };
@@ -282,13 +224,11 @@ export type RequestPasswordResetApiResponse = unknown;
 export type RequestPasswordResetApiArg = {
   passwordResetRequest: PasswordResetRequest;
 };
-export type GetAccountApiResponse =
-  /** status 200 Successful Response */ UserProfile;
+export type GetAccountApiResponse = /** status 200 Successful Response */ UserProfile;
 export type GetAccountApiArg = void;
 export type DeleteAccountApiResponse = unknown;
 export type DeleteAccountApiArg = void;
-export type UpdateAccountApiResponse =
-  /** status 200 Successful Response */ UserProfile;
+export type UpdateAccountApiResponse = /** status 200 Successful Response */ UserProfile;
 export type UpdateAccountApiArg = {
   accountUpdate: AccountUpdate;
 };
@@ -372,9 +312,9 @@ export type Simulation = {
   resultStart: string;
   resultEnd: string | null;
   resultTotal: number;
-  status: "reached" | "notReached";
+  status: 'reached' | 'notReached';
   isReferenceDateFixed: boolean;
-  baseMethod: "threshold" | "subtract";
+  baseMethod: 'threshold' | 'subtract';
   upperCutoffC: number | null;
   fieldOffsetC: number;
   forecastOffsetC: number;
@@ -398,9 +338,9 @@ export type SimulationCreate = {
   resultStart: string;
   resultEnd?: string | null;
   resultTotal: number;
-  status: "reached" | "notReached";
+  status: 'reached' | 'notReached';
   isReferenceDateFixed?: boolean;
-  baseMethod?: "threshold" | "subtract";
+  baseMethod?: 'threshold' | 'subtract';
   upperCutoffC?: number | null;
   fieldOffsetC?: number;
   forecastOffsetC?: number;
@@ -422,9 +362,9 @@ export type SimulationUpdate = {
   resultStart?: string | null;
   resultEnd?: string | null;
   resultTotal?: number | null;
-  status?: ("reached" | "notReached") | null;
+  status?: ('reached' | 'notReached') | null;
   isReferenceDateFixed?: boolean | null;
-  baseMethod?: ("threshold" | "subtract") | null;
+  baseMethod?: ('threshold' | 'subtract') | null;
   upperCutoffC?: number | null;
   fieldOffsetC?: number | null;
   forecastOffsetC?: number | null;
@@ -432,10 +372,10 @@ export type SimulationUpdate = {
   presetId?: string | null;
   reminderDaysBefore?: number | null;
 };
-export type Scope = "prefecture" | "all";
-export type EntitlementStatus = "active" | "expired" | "revoked";
-export type EntitlementSource = "apple" | "google" | "grant";
-export type Store = "apple" | "google";
+export type Scope = 'prefecture' | 'all';
+export type EntitlementStatus = 'active' | 'expired' | 'revoked';
+export type EntitlementSource = 'apple' | 'google' | 'grant';
+export type Store = 'apple' | 'google';
 export type StoreSubscription = {
   store: Store;
   scope: Scope;
@@ -463,7 +403,7 @@ export type PrefectureChoice = {
 export type PrefectureChoiceUpdate = {
   prefectureCode: number;
 };
-export type Language = "ja" | "en";
+export type Language = 'ja' | 'en';
 export type UserProfile = {
   userId: string;
   email: string;
@@ -495,29 +435,29 @@ export type AccountUpdate = {
   language?: Language;
 };
 export type UsageEventProps = {
-  dataType?: ("mean" | "maxMin" | "precipitation" | "sunshine") | null;
+  dataType?: ('mean' | 'maxMin' | 'precipitation' | 'sunshine') | null;
   pattern?: (1 | 2 | 3) | null;
-  source?: ("search" | "simulation" | "savedList") | null;
-  planId?: ("prefecture" | "all") | null;
-  outcome?: ("purchased" | "pending" | "cancelled" | "failed") | null;
+  source?: ('search' | 'simulation' | 'savedList') | null;
+  planId?: ('prefecture' | 'all') | null;
+  outcome?: ('purchased' | 'pending' | 'cancelled' | 'failed') | null;
 };
 export type UsageEvent = {
   /** Made by the client, so that a repeated batch is stored once */
   id: string;
   name:
-    | "trial_started"
-    | "signed_up"
-    | "signed_in"
-    | "station_selected"
-    | "weather_searched"
-    | "simulation_run"
-    | "simulation_saved"
-    | "preset_selected"
-    | "reminder_enabled"
-    | "csv_exported"
-    | "plans_viewed"
-    | "purchase_finished"
-    | "purchases_restored";
+    | 'trial_started'
+    | 'signed_up'
+    | 'signed_in'
+    | 'station_selected'
+    | 'weather_searched'
+    | 'simulation_run'
+    | 'simulation_saved'
+    | 'preset_selected'
+    | 'reminder_enabled'
+    | 'csv_exported'
+    | 'plans_viewed'
+    | 'purchase_finished'
+    | 'purchases_restored';
   at: string;
   props?: UsageEventProps;
 };
@@ -525,7 +465,7 @@ export type UsageEventBatch = {
   events: UsageEvent[];
 };
 export type Health = {
-  status: "ok";
+  status: 'ok';
 };
 export const {
   useListStationsQuery,
