@@ -4,14 +4,14 @@ import licenses from '@/assets/licenses.json';
 import { createTranslate } from '@/locales';
 import { dependencies } from '@/package.json';
 
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 const translate = createTranslate('en');
 
 async function openFromAccount(rowTitle) {
   await renderApp();
-  await press('Account');
-  await press(rowTitle);
+  await pressControl('Account');
+  await pressControl(rowTitle);
 }
 
 test('the guide works through both base methods', async () => {
@@ -25,7 +25,7 @@ test('the guide works through both base methods', async () => {
 test("tapping a package shows its licence's text", async () => {
   await openFromAccount(translate('about.licenses.title'));
 
-  await press(/@expo-google-fonts\/geist/);
+  await pressControl(/@expo-google-fonts\/geist/);
 
   expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { TEST_EMAILS } from '@/dev/fakeApi';
 
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 import { expectScreen, expectWelcome, fillField, openAccount } from './actions';
 
 const CONFIRMATION_LABEL = 'Type your e-mail to confirm';
@@ -72,20 +72,20 @@ describe('summary', () => {
 describe('settings', () => {
   test('a trial visitor can change the language', async () => {
     await openAccount();
-    await press(/^Language/);
+    await pressControl(/^Language/);
 
-    await press('日本語', 'radio');
+    await pressControl('日本語', 'radio');
 
     expectScreen('アカウント');
   });
 
   test('the appearance survives a restart', async () => {
     const app = await openAccount();
-    await press(/^Appearance/);
-    await press('Dark', 'radio');
+    await pressControl(/^Appearance/);
+    await pressControl('Dark', 'radio');
 
     await app.restart();
-    await press('Account');
+    await pressControl('Account');
 
     expect(screen.getByRole('button', { name: /^Appearance/ })).toHaveTextContent(/Dark/);
   });
@@ -94,7 +94,7 @@ describe('settings', () => {
     jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No browser'));
     await openAccount();
 
-    await press('Privacy Policy');
+    await pressControl('Privacy Policy');
 
     expect(screen.getByText('Couldn’t open the page')).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe('an unconfirmed address', () => {
   test('can have its confirmation resent', async () => {
     const { api } = await openUnconfirmedAccount();
 
-    await press('Resend');
+    await pressControl('Resend');
 
     expect(api.getRequests('POST /auth/confirmation-mail')).toHaveLength(1);
     expect(screen.getByText('Confirmation e-mail sent')).toBeOnTheScreen();
@@ -126,7 +126,7 @@ describe('an unconfirmed address', () => {
     const headers = { 'Retry-After': '30' };
     api.failRoute('POST /auth/confirmation-mail', { status: 429, code: 'rate_limited', headers });
 
-    await press('Resend');
+    await pressControl('Resend');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Try again in a minute/);
   });
@@ -147,7 +147,7 @@ describe('deletion', () => {
 
   async function openDeletionSheet(options = {}) {
     const app = await openAccount({ email, ...options });
-    await press('Delete account');
+    await pressControl('Delete account');
     return app;
   }
 
@@ -163,7 +163,7 @@ describe('deletion', () => {
     const { api } = await openDeletionSheet();
     fillField(CONFIRMATION_LABEL, ` ${email.toUpperCase()} `);
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(api.findAccount(email)).toBeUndefined();
     expectWelcome();
@@ -174,7 +174,7 @@ describe('deletion', () => {
     api.failRoute('DELETE /account');
     fillField(CONFIRMATION_LABEL, email);
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Something went wrong/);
     expect(store.getState().session.user.email).toBe(email);
@@ -187,7 +187,7 @@ describe('deletion', () => {
       arrange: ({ api }) => api.setEntitlement(email, { source: 'google', subscription }),
     });
 
-    await press('Open store subscriptions');
+    await pressControl('Open store subscriptions');
 
     expect(screen.getByText(/Deleting doesn’t end a subscription/)).toBeOnTheScreen();
     expect(openUrl).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');

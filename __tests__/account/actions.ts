@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '@/dev/fakeApi';
 
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 export function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -15,24 +15,24 @@ export function fillCredentials(email, password = TEST_PASSWORD) {
 
 export async function submitSignIn(email, password = TEST_PASSWORD) {
   fillCredentials(email, password);
-  await press('Sign in');
+  await pressControl('Sign in');
 }
 
 export async function openSignIn(options = {}) {
   const app = await renderApp({ start: 'welcome', ...options });
-  await press('Sign in / Sign up');
+  await pressControl('Sign in / Sign up');
   return app;
 }
 
 export async function openAccount(options = {}) {
   const app = await renderApp(options);
-  await press('Account');
+  await pressControl('Account');
   return app;
 }
 
 export async function signOut() {
-  await press('Sign out');
-  await press('Sign out now');
+  await pressControl('Sign out');
+  await pressControl('Sign out now');
 }
 
 export function expectScreen(title) {

@@ -9,8 +9,8 @@ import { updateSimulation } from '@/store/savedSimulations/editThunks';
 import { chooseStation } from '@/store/sessionThunks';
 
 import { createSimulation } from '../saved/fixtures';
-import { dispatchAndSettle } from '../saved/savedApp';
-import { press, renderApp } from '../support/renderApp';
+import { dispatchAndWait } from '../saved/savedApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { expectWelcome, openAccount, signOut, submitSignIn } from './actions';
 
 const email = TEST_EMAILS.all;
@@ -29,13 +29,13 @@ function renderAccountWithData() {
 }
 
 async function endSessionBySignOut() {
-  await press('Account');
+  await pressControl('Account');
   await signOut();
 }
 
 async function endSessionByRevocation({ api }) {
   api.revokeSessions(email);
-  await press('Account');
+  await pressControl('Account');
 }
 
 describe('sign-out', () => {
@@ -73,9 +73,9 @@ describe('sign-out', () => {
     await app.setOffline(true);
     const [{ id }] = app.api.listSimulations(email);
     act(() => app.store.dispatch(updateSimulation(id, { name: 'Renamed' })));
-    await press('Account');
+    await pressControl('Account');
 
-    await press('Sign out');
+    await pressControl('Sign out');
 
     expect(screen.getByText(/1 simulation has changes that are not sent yet/)).toBeOnTheScreen();
   });
@@ -83,12 +83,12 @@ describe('sign-out', () => {
   test('discards unsent changes also when the token was already revoked', async () => {
     const app = await renderAccountWithData();
     const [{ id }] = app.api.listSimulations(email);
-    await press('Account');
+    await pressControl('Account');
     app.api.failRoute('PATCH /simulations/{id}');
-    await dispatchAndSettle(app, updateSimulation(id, { name: 'Renamed' }));
+    await dispatchAndWait(app, updateSimulation(id, { name: 'Renamed' }));
     app.api.revokeSessions(email);
 
-    await dispatchAndSettle(app, signOutThunk());
+    await dispatchAndWait(app, signOutThunk());
 
     expect(app.store.getState().savedSimulations.queueByUserId).toEqual({});
   });
@@ -119,7 +119,7 @@ test.each([
   const app = await renderAccountWithData();
   expect(screen.getByText('Private plot')).toBeOnTheScreen();
   await endSession(app);
-  await press('Sign in / Sign up');
+  await pressControl('Sign in / Sign up');
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('');
 
   await submitSignIn(TEST_EMAILS.noPlan);

@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { TEST_EMAILS, TEST_PASSWORD } from '@/dev/fakeApi';
 import { REQUEST_TIMEOUT_MS } from '@/services/api/baseQuery';
 
-import { press, renderApp, settle } from '../support/renderApp';
+import { pressControl, renderApp, waitForIdle } from '../support/renderApp';
 import {
   expectScreen,
   fillCredentials,
@@ -26,7 +26,7 @@ describe('sign-in', () => {
 
   test('from Account leads to Home', async () => {
     await openAccount();
-    await press('Sign in / Sign up');
+    await pressControl('Sign in / Sign up');
 
     await submitSignIn(TEST_EMAILS.all);
 
@@ -35,8 +35,8 @@ describe('sign-in', () => {
 
   test('from Plans returns to Plans', async () => {
     await renderApp();
-    await press('Plan: Trial');
-    await press('Sign in to buy');
+    await pressControl('Plan: Trial');
+    await pressControl('Sign in to buy');
 
     await submitSignIn(TEST_EMAILS.noPlan);
 
@@ -83,7 +83,7 @@ describe('sign-in', () => {
   test('with empty fields names both and sends nothing', async () => {
     const { api } = await openSignIn();
 
-    await press('Sign in');
+    await pressControl('Sign in');
 
     expect(screen.getByText('Enter your e-mail address')).toBeOnTheScreen();
     expect(screen.getByText('Enter a password')).toBeOnTheScreen();
@@ -108,7 +108,7 @@ describe('sign-in', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/took too long/);
     app.api.restoreRoute('POST /auth/signin');
 
-    await press('Sign in');
+    await pressControl('Sign in');
 
     expectScreen('Home');
   });
@@ -119,7 +119,7 @@ describe('sign-in', () => {
 
     fireEvent(screen.getByLabelText('Password'), 'submitEditing');
     fireEvent(screen.getByLabelText('Password'), 'submitEditing');
-    await settle();
+    await waitForIdle();
 
     expect(api.getRequests('POST /auth/signin')).toHaveLength(1);
   });
@@ -128,8 +128,8 @@ describe('sign-in', () => {
     await openSignIn();
     fillCredentials('grower@example.com');
 
-    await press('Back');
-    await press('Sign in / Sign up');
+    await pressControl('Back');
+    await pressControl('Sign in / Sign up');
 
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('grower@example.com');
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
@@ -139,7 +139,7 @@ describe('sign-in', () => {
 describe('sign-up', () => {
   async function openSignUp() {
     const app = await openSignIn();
-    await press('Sign up', 'tab');
+    await pressControl('Sign up', 'tab');
     return app;
   }
 
@@ -147,7 +147,7 @@ describe('sign-up', () => {
     const { api } = await openSignUp();
     fillCredentials(' Grower＠Example.com ');
 
-    await press('Create account');
+    await pressControl('Create account');
 
     expect(api.findAccount('grower@example.com').profile.language).toBe('en');
     expectScreen('Home');
@@ -175,7 +175,7 @@ describe('sign-up', () => {
     await openSignUp();
     fillCredentials(TEST_EMAILS.all);
 
-    await press('Create account');
+    await pressControl('Create account');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/already has an account/);
   });
@@ -184,7 +184,7 @@ describe('sign-up', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await openSignUp();
 
-    await press('Terms of Use', 'link');
+    await pressControl('Terms of Use', 'link');
 
     expect(openUrl).toHaveBeenCalledWith('https://api.example.com/legal/terms?lang=en');
   });
@@ -194,14 +194,14 @@ describe('password reset', () => {
   async function openPasswordReset() {
     const app = await openSignIn();
     fillField('E-mail', 'Grower@example.com');
-    await press('Forgot your password?');
+    await pressControl('Forgot your password?');
     return app;
   }
 
   test('requests a link for the address typed on the sign-in form', async () => {
     const { api } = await openPasswordReset();
 
-    await press('Send reset link');
+    await pressControl('Send reset link');
 
     expect(api.getRequests('POST /auth/password-reset').map(({ body }) => body)).toEqual([
       { email: 'grower@example.com', language: 'en' },
@@ -213,7 +213,7 @@ describe('password reset', () => {
     const app = await openPasswordReset();
     await app.setOffline(true);
 
-    await press('Send reset link');
+    await pressControl('Send reset link');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/offline/);
     expect(screen.queryByText('Check your inbox')).toBeNull();

@@ -4,7 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 
 import '@/index';
 
-import { settle } from '../support/settle';
+import { waitForIdle } from '../support/waitForIdle';
 import { createTestDevice } from '../support/testDevice';
 
 jest.mock('expo', () => ({
@@ -41,19 +41,19 @@ function renderRegisteredApp() {
 
 test('a fresh install opens Welcome', async () => {
   renderRegisteredApp();
-  await settle();
+  await waitForIdle();
   expect(screen.getByRole('button', { name: 'Try without an account' })).toBeOnTheScreen();
 });
 
 test('requests go to the configured address', async () => {
   renderRegisteredApp();
-  await settle();
+  await waitForIdle();
   expect(fetch.mock.calls[0][0].url).toBe('https://api.example.com/stations');
 });
 
 test('the splash screen stays until the stored state has been read', async () => {
   renderRegisteredApp();
   expect(SplashScreen.hide).not.toHaveBeenCalled();
-  await settle();
+  await waitForIdle();
   expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,6 @@
 import { TEST_EMAILS } from '@/dev/fakeApi';
 
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 export const EMAIL = TEST_EMAILS.noPlan;
 export const BUY_PREFECTURE_PLAN = 'Buy for ¥1,200 a year';
@@ -9,16 +9,16 @@ export const VERIFY_ROUTE = 'POST /purchases/verify';
 /** Opens Plans from the top bar, signed in without a plan unless `options` say otherwise. */
 export async function openPlans(options = {}) {
   const app = await renderApp({ email: EMAIL, ...options });
-  await press(/^Plan: /);
+  await pressControl(/^Plan: /);
   return app;
 }
 
 /** Opens Plans by tapping the locked station Osaka. */
 export async function openPlansForOsaka(options = {}) {
   const app = await renderApp({ email: EMAIL, ...options });
-  await press(/^Station: /);
-  await press(/^Osaka/);
-  await press(/^Osaka/);
+  await pressControl(/^Station: /);
+  await pressControl(/^Osaka/);
+  await pressControl(/^Osaka/);
   return app;
 }
 

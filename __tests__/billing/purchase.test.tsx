@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_EMAILS } from '@/dev/fakeApi';
 
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 import {
   BUY_PREFECTURE_PLAN,
   EMAIL,
@@ -28,9 +28,9 @@ describe('offer', () => {
 
   test('keeps that prefecture when the plan badge leads back from sign-in', async () => {
     await openPlansForOsaka({ email: undefined });
-    await press('Sign in to buy');
+    await pressControl('Sign in to buy');
 
-    await press(/^Plan: /);
+    await pressControl(/^Plan: /);
 
     expect(screen.getByRole('button', { name: 'Prefecture, Osaka (1 station)' })).toBeVisible();
   });
@@ -47,7 +47,7 @@ describe('offer', () => {
     });
     app.adapters.billing.setStoreAvailable(true);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByRole('button', { name: BUY_PREFECTURE_PLAN })).toBeEnabled();
   });
@@ -55,7 +55,7 @@ describe('offer', () => {
   test('asks a trial visitor to sign in first', async () => {
     await openPlans({ email: undefined });
 
-    await press('Sign in to buy');
+    await pressControl('Sign in to buy');
 
     expect(screen.getByLabelText('Password')).toBeVisible();
   });
@@ -86,19 +86,19 @@ describe('offer', () => {
 describe('successful purchase', () => {
   test('subscribes to the chosen prefecture', async () => {
     const app = await openPlans();
-    await press(/^Prefecture, /);
-    await press(/^Tokyo/, 'radio');
+    await pressControl(/^Prefecture, /);
+    await pressControl(/^Tokyo/, 'radio');
 
-    await press(BUY_PREFECTURE_PLAN);
+    await pressControl(BUY_PREFECTURE_PLAN);
 
     expect(getServerEntitlement(app)).toMatchObject({ scope: 'prefecture', prefectureCodes: [13] });
   });
 
   test('shows the new plan', async () => {
     await openPlans();
-    await press(/^All-prefecture plan/, 'radio');
+    await pressControl(/^All-prefecture plan/, 'radio');
 
-    await press('Buy for ¥3,600 a year');
+    await pressControl('Buy for ¥3,600 a year');
 
     expect(screen.getByText('Thank you. Your plan is now active.')).toBeVisible();
     expect(screen.getByText('Paid')).toBeVisible();
@@ -106,9 +106,9 @@ describe('successful purchase', () => {
 
   test('returns past the picker with the station that was locked', async () => {
     await openPlansForOsaka();
-    await press(BUY_PREFECTURE_PLAN);
+    await pressControl(BUY_PREFECTURE_PLAN);
 
-    await press('Use Osaka');
+    await pressControl('Use Osaka');
 
     expect(screen.getByRole('button', { name: /^Station: Osaka/ })).toBeVisible();
     expect(screen.getByText('No saved simulations yet')).toBeVisible();
@@ -117,7 +117,7 @@ describe('successful purchase', () => {
   test('finishes the transaction', async () => {
     const app = await openPlans();
 
-    await press(BUY_PREFECTURE_PLAN);
+    await pressControl(BUY_PREFECTURE_PLAN);
 
     expect(app.adapters.billing.getUnfinishedPurchases()).toEqual([]);
   });
@@ -125,7 +125,7 @@ describe('successful purchase', () => {
   test('upgrades a prefecture subscription', async () => {
     const app = await openPlans({ arrange: subscribeToTokyo() });
 
-    await press('Upgrade for ¥3,600 a year');
+    await pressControl('Upgrade for ¥3,600 a year');
 
     expect(getServerEntitlement(app).scope).toBe('all');
   });
@@ -140,7 +140,7 @@ describe('unsuccessful purchase', () => {
     const app = await openPlans();
     app.adapters.billing.setPurchaseOutcome(outcome);
 
-    await press(BUY_PREFECTURE_PLAN);
+    await pressControl(BUY_PREFECTURE_PLAN);
 
     expect(screen.getByText(message)).toBeVisible();
     expect(getServerEntitlement(app)).toBeNull();
@@ -149,10 +149,10 @@ describe('unsuccessful purchase', () => {
   test('forgets a failure once Plans is closed', async () => {
     const app = await openPlans();
     app.adapters.billing.setPurchaseOutcome('fail');
-    await press(BUY_PREFECTURE_PLAN);
+    await pressControl(BUY_PREFECTURE_PLAN);
 
-    await press('Back');
-    await press(/^Plan: /);
+    await pressControl('Back');
+    await pressControl(/^Plan: /);
 
     expect(screen.queryByText(/^The purchase didn’t go through/)).toBeNull();
   });
@@ -167,7 +167,7 @@ describe('unsuccessful purchase', () => {
     const buy = jest.spyOn(app.adapters.billing, 'buy');
     await arrangeFault(app);
 
-    await press(BUY_PREFECTURE_PLAN);
+    await pressControl(BUY_PREFECTURE_PLAN);
 
     expect(buy).not.toHaveBeenCalled();
   });

@@ -4,7 +4,7 @@ import { TEST_EMAILS } from '@/dev/fakeApi';
 import { createFakeBilling } from '@/dev/fakes/billing';
 import { CONFIRMATION_RETRY_INTERVAL_MS } from '@/hooks/usePurchaseRecovery';
 
-import { press, renderApp, settle } from '../support/renderApp';
+import { pressControl, renderApp, waitForIdle } from '../support/renderApp';
 import {
   BUY_PREFECTURE_PLAN,
   EMAIL,
@@ -21,7 +21,7 @@ describe('a payment that the server has not confirmed', () => {
   async function buyDuringOutage() {
     const app = await openPlans();
     app.api.failRoute(VERIFY_ROUTE, { status: 503, code: 'store_unavailable' });
-    await press(BUY_PREFECTURE_PLAN);
+    await pressControl(BUY_PREFECTURE_PLAN);
     app.api.restoreRoute(VERIFY_ROUTE);
     return app;
   }
@@ -42,7 +42,7 @@ describe('a payment that the server has not confirmed', () => {
   test('is confirmed by Check again', async () => {
     await buyDuringOutage();
 
-    await press('Check again');
+    await pressControl('Check again');
 
     expect(screen.getByText('Thank you. Your plan is now active.')).toBeVisible();
   });
@@ -77,7 +77,7 @@ describe('a payment that the server has not confirmed', () => {
     const app = await buyDuringOutage();
     app.api.failRoute(VERIFY_ROUTE, { status: 422, code: 'invalid_receipt' });
 
-    await press('Check again');
+    await pressControl('Check again');
 
     expect(screen.getByText(/^This purchase couldn’t be verified/)).toBeVisible();
   });
@@ -87,7 +87,7 @@ describe('a pending purchase', () => {
   async function startPendingPurchase() {
     const app = await openPlans();
     app.adapters.billing.setPurchaseOutcome('pending');
-    await press(BUY_PREFECTURE_PLAN);
+    await pressControl(BUY_PREFECTURE_PLAN);
     return app;
   }
 
@@ -95,7 +95,7 @@ describe('a pending purchase', () => {
     const app = await startPendingPurchase();
 
     app.adapters.billing.approvePendingPurchase();
-    await settle();
+    await waitForIdle();
 
     expect(screen.getByText('Thank you. Your plan is now active.')).toBeVisible();
   });
@@ -103,7 +103,7 @@ describe('a pending purchase', () => {
   test('can be left for another purchase', async () => {
     await startPendingPurchase();
 
-    await press('Back to plans');
+    await pressControl('Back to plans');
 
     expect(screen.getByRole('button', { name: BUY_PREFECTURE_PLAN })).toBeEnabled();
   });
@@ -112,7 +112,7 @@ describe('a pending purchase', () => {
 describe('background verification', () => {
   test('sends a finished purchase once per launch', async () => {
     const app = await openPlans();
-    await press(BUY_PREFECTURE_PLAN);
+    await pressControl(BUY_PREFECTURE_PLAN);
     app.api.clearRequests();
 
     await app.restart();
@@ -152,7 +152,7 @@ describe('Restore purchases', () => {
   test("delivers another device's purchase", async () => {
     await openPlans({ arrange: buyOnAnotherDevice(EMAIL) });
 
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(screen.getByText('Your purchase has been restored.')).toBeVisible();
     expect(screen.getByText('Paid')).toBeVisible();
@@ -161,7 +161,7 @@ describe('Restore purchases', () => {
   test('explains a purchase of another account', async () => {
     await openPlans({ arrange: buyOnAnotherDevice(TEST_EMAILS.tokyo) });
 
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(screen.getByText(/belongs to another Minoribi account/)).toBeVisible();
   });
@@ -169,7 +169,7 @@ describe('Restore purchases', () => {
   test('says when there is nothing to restore', async () => {
     await openPlans();
 
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(screen.getByText('This App Store account has no active purchase.')).toBeVisible();
   });
@@ -178,7 +178,7 @@ describe('Restore purchases', () => {
     const app = await openPlans();
     app.adapters.billing.setStoreAvailable(false);
 
-    await press('Restore purchases');
+    await pressControl('Restore purchases');
 
     expect(screen.getByText(/App Store account couldn’t be reached/)).toBeVisible();
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 import {
   EMAIL,
   getServerEntitlement,
@@ -14,8 +14,8 @@ import {
 beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
 
 async function changeToOsaka() {
-  await press('Change to Osaka');
-  await press('Change');
+  await pressControl('Change to Osaka');
+  await pressControl('Change');
 }
 
 test('shows the prefecture and the expiry date in Japan', async () => {
@@ -34,7 +34,7 @@ test('loads the prefecture on Retry after a failure', async () => {
   expect(screen.getByText('Couldn’t load prefectures')).toBeVisible();
   app.api.restoreRoute('GET /prefecture-choice');
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByRole('button', { name: /^Prefecture, Tokyo/ })).toBeVisible();
 });
@@ -43,7 +43,7 @@ test("opens the store's subscription settings", async () => {
   await openPlans({ arrange: subscribeToTokyo() });
   Linking.openURL.mockResolvedValue(true);
 
-  await press(/^Manage or cancel/);
+  await pressControl(/^Manage or cancel/);
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
 });
@@ -59,8 +59,8 @@ test('changes the prefecture to that of the locked station', async () => {
 test('keeps the prefecture when the change is not confirmed', async () => {
   const app = await openPlansForOsaka({ arrange: subscribeToTokyo() });
 
-  await press('Change to Osaka');
-  await press('Cancel');
+  await pressControl('Change to Osaka');
+  await pressControl('Cancel');
 
   expect(getServerEntitlement(app).prefectureCodes).toEqual([13]);
 });
@@ -94,7 +94,7 @@ test('lets a subscriber without a prefecture choose one', async () => {
       }),
   });
 
-  await press('Choose Osaka');
+  await pressControl('Choose Osaka');
 
   expect(getServerEntitlement(app).prefectureCodes).toEqual([27]);
 });

@@ -4,7 +4,7 @@ import { TEST_EMAILS } from '@/dev/fakeApi';
 import * as navigatorModule from '@/app/RootNavigator';
 import { endSession } from '@/store/sessionThunks';
 
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -75,7 +75,7 @@ describe('render errors', () => {
     await renderApp();
     navigatorSpy.mockRestore();
 
-    await press('Reopen the app');
+    await pressControl('Reopen the app');
 
     expect(screen.getByText('No saved simulations yet')).toBeOnTheScreen();
   });

@@ -5,7 +5,7 @@ import { useObservations } from '@/hooks/useObservations';
 import { refreshWeather } from '@/services/weather/weatherApi';
 
 import { renderDataHook } from '../support/renderDataHook';
-import { settle } from '../support/settle';
+import { waitForIdle } from '../support/waitForIdle';
 import { createTestDevice, DEFAULT_NOW } from '../support/testDevice';
 
 const ROUTE = 'GET /observations';
@@ -60,7 +60,7 @@ test('a revalidation that changes nothing keeps the identity of the data', async
   const { result, store } = await renderObservations(createTestDevice());
   const { data } = result.current;
   act(() => void store.dispatch(refreshWeather()));
-  await settle();
+  await waitForIdle();
   expect(result.current.data).toBe(data);
 });
 
@@ -112,7 +112,7 @@ test('retry recovers from a server error', async () => {
   expect(result.current.status).toBe('error');
   device.api.restoreRoute(ROUTE);
   act(() => void result.current.retry());
-  await settle();
+  await waitForIdle();
   expect(result.current.status).toBe('ready');
 });
 
@@ -143,6 +143,6 @@ test('a 403 makes the app ask for the entitlement again', async () => {
   });
   device.api.setEntitlement(TEST_EMAILS.all, null);
   act(() => void result.current.retry());
-  await settle();
+  await waitForIdle();
   expect(store.getState().session.entitlement).toBeNull();
 });

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
 
 import { createSimulation } from '../saved/fixtures';
-import { renderApp, settle } from '../support/renderApp';
+import { renderApp, waitForIdle } from '../support/renderApp';
 import { createFakeSockets } from './fakeSockets';
 
 async function renderConnectedApp(email) {
@@ -13,7 +13,7 @@ async function renderConnectedApp(email) {
 
   async function announceUpdate(type) {
     act(() => server.sendMessage(type));
-    await settle();
+    await waitForIdle();
   }
   return { ...app, server, announceUpdate };
 }
@@ -50,7 +50,7 @@ test('returns to Welcome when the server rejects the token', async () => {
   api.revokeSessions(TEST_EMAILS.all);
 
   act(() => server.dropConnection(4401));
-  await settle();
+  await waitForIdle();
 
   expect(screen.getByRole('button', { name: 'Try without an account' })).toBeOnTheScreen();
 });

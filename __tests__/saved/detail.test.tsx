@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
 import { stationChosen } from '@/store/stationSlice';
 
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 import {
   deleteFromHome,
   EMAIL,
@@ -46,7 +46,7 @@ describe('saving', () => {
   ])('refuses the name "%s"', async (name, expectedError) => {
     await renderTrial([]);
     await runNewSimulation();
-    await press('Save');
+    await pressControl('Save');
     await submitName(name);
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
   });
@@ -76,9 +76,9 @@ describe('the detail screen', () => {
   test('keeps the simulation when the deletion is cancelled', async () => {
     await renderTrial();
     await openDetail();
-    await press('Delete');
-    await press('Cancel');
-    await press('Back');
+    await pressControl('Delete');
+    await pressControl('Cancel');
+    await pressControl('Back');
     expect(listCardNames()).toEqual(['Plot A']);
   });
 
@@ -91,10 +91,10 @@ describe('the detail screen', () => {
   test('Edit then Save updates the same simulation', async () => {
     const app = await renderAccount([{ stationId: ebina }]);
     await openDetail();
-    await press('Edit');
+    await pressControl('Edit');
     fireEvent.changeText(screen.getByLabelText(/^Target/), '900');
-    await press('Run');
-    await press('Save');
+    await pressControl('Run');
+    await pressControl('Save');
     await submitName('Plot A');
     expect(app.api.listSimulations(EMAIL)).toMatchObject([
       { id: 'plot-a', stationId: ebina, targetCD: 900, resultEnd: '2026-09-08' },
@@ -104,9 +104,9 @@ describe('the detail screen', () => {
   test('Duplicate then Save adds a copy with every setting', async () => {
     const app = await renderAccount([SETTINGS]);
     await openDetail();
-    await press('Duplicate');
-    await press('Run');
-    await press('Save');
+    await pressControl('Duplicate');
+    await pressControl('Run');
+    await pressControl('Save');
     await submitName('Plot B');
     expect(app.api.listSimulations(EMAIL)).toMatchObject([
       { name: 'Plot A' },
@@ -120,7 +120,7 @@ describe('a re-run', () => {
     const app = await renderAccount();
     await openDetail();
     app.api.setObservations(yokohama, '2026-08-21', { meanC: [35, 35, 35, 35, 35] });
-    await press('Re-run');
+    await pressControl('Re-run');
     return app;
   }
 
@@ -135,7 +135,7 @@ describe('a re-run', () => {
 
   test('is the result that the next visit compares with', async () => {
     await rerunOnWarmerData();
-    await press('Back');
+    await pressControl('Back');
     await openDetail();
     expect(screen.queryByText(/^Moved/)).toBeNull();
   });
@@ -145,7 +145,7 @@ describe('a re-run', () => {
     await openDetail();
     app.api.setEntitlement(EMAIL, null);
     app.api.hangRoute('GET /entitlement');
-    await press('Re-run');
+    await pressControl('Re-run');
     expect(screen.getByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
   });
 
@@ -153,7 +153,7 @@ describe('a re-run', () => {
     const app = await renderAccount();
     await openDetail();
     await app.setOffline(true);
-    await press('Re-run');
+    await pressControl('Re-run');
     expect(screen.getByText('Couldn’t get the latest data')).toBeOnTheScreen();
   });
 });
@@ -204,7 +204,7 @@ describe('after the plan has expired', () => {
   test('the detail screen leads to Plans', async () => {
     await expirePlan();
     await openDetail();
-    await press('See plans');
+    await pressControl('See plans');
     expect(screen.getByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
   });
 

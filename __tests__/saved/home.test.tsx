@@ -5,10 +5,10 @@ import { runEnsemble } from '@/domain/ensemble';
 import { createFormatters } from '@/locales/formatters';
 import { deviceChanged } from '@/store/deviceSlice';
 
-import { press, renderApp, settle } from '../support/renderApp';
+import { pressControl, renderApp, waitForIdle } from '../support/renderApp';
 import { createSimulation, TODAY } from './fixtures';
 import {
-  dispatchAndSettle,
+  dispatchAndWait,
   EMAIL,
   getCard,
   listCardNames,
@@ -49,7 +49,7 @@ describe('the latest day', () => {
       arrange: ({ api }) => api.failRoute('GET /observations'),
     });
     app.api.restoreRoute('GET /observations');
-    await press('Retry');
+    await pressControl('Retry');
     expect(screen.getByTestId('latest-day')).toBeOnTheScreen();
   });
 
@@ -141,7 +141,7 @@ describe('the list', () => {
 
   test('expands finished simulations on request', async () => {
     await renderTrial([{}, FINISHED]);
-    await press('Finished (1)');
+    await pressControl('Finished (1)');
     expect(listCardNames()).toEqual(['Plot A', 'Spring']);
   });
 
@@ -164,14 +164,14 @@ describe('the list', () => {
       FINISHED,
     ]);
     fireEvent.changeText(screen.getByLabelText('Name or station'), query);
-    await settle();
+    await waitForIdle();
     expect(listCardNames()).toEqual(expectedNames);
   });
 
   test('says so when nothing matches the search', async () => {
     await renderTrial(createPlots(8));
     fireEvent.changeText(screen.getByLabelText('Name or station'), 'orchard');
-    await settle();
+    await waitForIdle();
     expect(screen.getByText('No matching simulations')).toBeOnTheScreen();
   });
 
@@ -191,7 +191,7 @@ describe('the list', () => {
       arrange: ({ api }) => api.failRoute('GET /simulations'),
     });
     app.api.restoreRoute('GET /simulations');
-    await press('Retry');
+    await pressControl('Retry');
     expect(listCardNames()).toEqual(['Plot A']);
   });
 
@@ -199,7 +199,7 @@ describe('the list', () => {
     const app = await renderAccount();
     app.api.setObservations(yokohama, '2026-08-25', { meanC: [35] });
     fireEvent(screen.UNSAFE_getByProps({ refreshing: false }), 'refresh');
-    await settle();
+    await waitForIdle();
     expect(getCard()).toHaveTextContent(/560 \/ 1,000/);
   });
 });
@@ -212,7 +212,7 @@ describe('50 simulations on 10 stations', () => {
       createPlots(50, (index) => ({ stationId: stationIds[index % 10], targetCD: 800 + index })),
       { arrange: ({ api }) => stationIds.forEach((id) => api.addStation({ id })) },
     );
-    await settle();
+    await waitForIdle();
     return app;
   }
 
@@ -233,7 +233,7 @@ describe('50 simulations on 10 stations', () => {
 describe('the export of all simulations', () => {
   async function exportRows(simulations) {
     const app = await renderTrial(simulations);
-    await press('Export all as CSV');
+    await pressControl('Export all as CSV');
     const [{ content }] = app.adapters.fileSharing.shareCsv.mock.calls[0];
     const [headers, ...rows] = content
       .slice(1)
@@ -280,12 +280,12 @@ describe('the export of all simulations', () => {
 
 test('a full storage is reported', async () => {
   const app = await renderTrial();
-  await dispatchAndSettle(app, deviceChanged({ isStorageFull: true }));
+  await dispatchAndWait(app, deviceChanged({ isStorageFull: true }));
   expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
 });
 
 test('an unreadable storage is reported', async () => {
   const app = await renderTrial();
-  await dispatchAndSettle(app, deviceChanged({ isStorageUnreadable: true }));
+  await dispatchAndWait(app, deviceChanged({ isStorageUnreadable: true }));
   expect(screen.getByText(/couldn’t be read/)).toBeOnTheScreen();
 });

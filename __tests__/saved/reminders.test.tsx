@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { STATION_IDS } from '@/dev/fakeApi';
 
-import { press, settle } from '../support/renderApp';
+import { pressControl, waitForIdle } from '../support/renderApp';
 import { deleteFromHome, EMAIL, openDetail, renderAccount, signOut } from './savedApp';
 
 const WITH_REMINDER = { reminderDaysBefore: 3 };
@@ -11,15 +11,15 @@ const parseMorning = (date) => Date.parse(`${date}T07:00+09:00`);
 
 async function switchReminder(isEnabled) {
   await openDetail();
-  await press(/^Reminder/);
+  await pressControl(/^Reminder/);
   fireEvent(screen.getByLabelText('Remind me'), 'valueChange', isEnabled);
-  await settle();
+  await waitForIdle();
 }
 
 test('permission is not requested before a reminder is switched on', async () => {
   const app = await renderAccount([WITH_REMINDER]);
   await openDetail();
-  await press(/^Reminder/);
+  await pressControl(/^Reminder/);
   expect(app.adapters.reminders.getPermissionRequestCount()).toBe(0);
 });
 
@@ -39,7 +39,7 @@ test('switching it on schedules it three days before the date', async () => {
 test('the sheet shows the day that results from the chosen timing', async () => {
   await renderAccount();
   await switchReminder(true);
-  await press('7 days before', 'radio');
+  await pressControl('7 days before', 'radio');
   expect(screen.getByText('Reminder on Sat 5 Sep at 7:00.')).toBeOnTheScreen();
 });
 
@@ -62,7 +62,7 @@ test('it is rescheduled when the date is refreshed', async () => {
 test('a tap opens the simulation', async () => {
   const app = await renderAccount([WITH_REMINDER]);
   act(() => app.adapters.reminders.openReminder('plot-a'));
-  await settle();
+  await waitForIdle();
   expect(screen.getByRole('heading', { name: 'Plot A' })).toBeOnTheScreen();
 });
 

@@ -6,7 +6,7 @@ import { updateSimulation } from '@/store/savedSimulations/editThunks';
 import { trialSimulationChanged } from '@/store/savedSimulations/slice';
 import { endSession, startSession } from '@/store/sessionThunks';
 
-import { press, renderApp, settle } from '../support/renderApp';
+import { pressControl, renderApp, waitForIdle } from '../support/renderApp';
 import { createChange, createSimulation, setConstantWeather } from './fixtures';
 
 export const EMAIL = TEST_EMAILS.all;
@@ -45,17 +45,17 @@ export function renderTrial(simulations = [{}]) {
   });
 }
 
-export async function dispatchAndSettle(app, action) {
+export async function dispatchAndWait(app, action) {
   await act(async () => void app.store.dispatch(action));
-  await settle();
+  await waitForIdle();
 }
 
 export function signIn(app, email) {
-  return dispatchAndSettle(app, startSession(app.api.createSession(email)));
+  return dispatchAndWait(app, startSession(app.api.createSession(email)));
 }
 
 export function signOut(app) {
-  return dispatchAndSettle(app, endSession('signedOut'));
+  return dispatchAndWait(app, endSession('signedOut'));
 }
 
 export function getCard(name = 'Plot A') {
@@ -69,13 +69,13 @@ export function listCardNames() {
 }
 
 export function openDetail(name = 'Plot A') {
-  return press(new RegExp(`^${name},`));
+  return pressControl(new RegExp(`^${name},`));
 }
 
 async function pressInSheet(name) {
   const sheet = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
   fireEvent.press(within(sheet).getByRole('button', { name }));
-  await settle();
+  await waitForIdle();
 }
 
 export async function submitName(name) {
@@ -85,27 +85,27 @@ export async function submitName(name) {
 
 export async function renameFromHome(name, newName) {
   await openDetail(name);
-  await press('Rename');
+  await pressControl('Rename');
   await submitName(newName);
-  await press('Back');
+  await pressControl('Back');
 }
 
 export async function deleteFromHome(name = 'Plot A') {
   await openDetail(name);
-  await press('Delete');
+  await pressControl('Delete');
   await pressInSheet('Delete');
 }
 
 export async function runNewSimulation() {
-  await press('Accumulation simulator');
-  await press(/^When a target is reached/, 'radio');
+  await pressControl('Accumulation simulator');
+  await pressControl(/^When a target is reached/, 'radio');
   fireEvent.changeText(screen.getByLabelText(/^Target/), '1000');
-  await press('Run');
+  await pressControl('Run');
 }
 
 export async function saveNewSimulation(name) {
   await runNewSimulation();
-  await press('Save');
+  await pressControl('Save');
   await submitName(name);
 }
 
@@ -120,5 +120,5 @@ export function listServerNames(app) {
 }
 
 export function renameSimulation(app, name, id = 'plot-a') {
-  return dispatchAndSettle(app, updateSimulation(id, { name }));
+  return dispatchAndWait(app, updateSimulation(id, { name }));
 }

@@ -6,9 +6,9 @@ import { selectUnsentChangeCount } from '@/store/savedSimulations/selectors';
 import { simulationSyncRequested } from '@/store/savedSimulations/slice';
 import { trialStarted } from '@/store/sessionSlice';
 
-import { press, settle } from '../support/renderApp';
+import { pressControl, waitForIdle } from '../support/renderApp';
 import {
-  dispatchAndSettle,
+  dispatchAndWait,
   EMAIL,
   getCard,
   listCardNames,
@@ -37,7 +37,7 @@ describe('changes made offline', () => {
   test('are sent once and in order on reconnection', async () => {
     const app = await renderOffline([{}, PLOT_B]);
     await renameSimulation(app, 'First');
-    await dispatchAndSettle(app, deleteSimulation('plot-b'));
+    await dispatchAndWait(app, deleteSimulation('plot-b'));
     await renameSimulation(app, 'Second');
     await app.setOffline(false);
     await app.restart();
@@ -87,11 +87,11 @@ test('a change is sent again after a server error', async () => {
 test('a list that was requested before a rename does not undo it', async () => {
   const app = await renderAccount();
   app.api.hangRoute('GET /simulations');
-  await dispatchAndSettle(app, simulationSyncRequested());
+  await dispatchAndWait(app, simulationSyncRequested());
   await renameSimulation(app, 'East paddy');
   app.api.failRoute(PATCH_ROUTE);
   app.api.restoreRoute('GET /simulations');
-  await settle();
+  await waitForIdle();
   expect(listCardNames()).toEqual(['East paddy']);
 });
 
@@ -116,13 +116,13 @@ describe('with another phone', () => {
     const app = await renderAccount();
     await openDetail();
     app.api.deleteSimulation(EMAIL, 'plot-a');
-    await dispatchAndSettle(app, simulationSyncRequested());
+    await dispatchAndWait(app, simulationSyncRequested());
     expect(screen.getByText('This simulation has been deleted')).toBeOnTheScreen();
   });
 
   test('an edit that conflicts with its edit replaces it', async () => {
     const app = await renderOffline([{ pattern: 1, targetCD: null, endDate: '2026-08-31' }]);
-    await dispatchAndSettle(app, updateSimulation('plot-a', { startDate: '2026-08-20' }));
+    await dispatchAndWait(app, updateSimulation('plot-a', { startDate: '2026-08-20' }));
     app.api.updateSimulation(EMAIL, 'plot-a', { endDate: '2026-08-10' });
     await app.setOffline(false);
     expect(app.api.listSimulations(EMAIL)).toMatchObject([
@@ -159,7 +159,7 @@ describe('after sign-out', () => {
   test("a trial visitor sees none of the account's simulations", async () => {
     const app = await renderAccount();
     await signOut(app);
-    await dispatchAndSettle(app, trialStarted());
+    await dispatchAndWait(app, trialStarted());
     expect(screen.getByText('No saved simulations yet')).toBeOnTheScreen();
   });
 
@@ -179,7 +179,7 @@ describe('after sign-out', () => {
     await signOut(app);
     await signIn(app, TEST_EMAILS.tokyo);
     app.api.restoreRoute('POST /simulations');
-    await settle();
+    await waitForIdle();
     expect(screen.getByText('No saved simulations yet')).toBeOnTheScreen();
   });
 
@@ -190,7 +190,7 @@ describe('after sign-out', () => {
     await signOut(app);
     await signIn(app, TEST_EMAILS.tokyo);
     app.api.restoreRoute('GET /simulations');
-    await settle();
+    await waitForIdle();
     expect(screen.getByText('No saved simulations yet')).toBeOnTheScreen();
   });
 });
@@ -209,21 +209,21 @@ describe('trial simulations', () => {
   test('are uploaded with their settings', async () => {
     const fields = { baseC: 10, baseMethod: 'subtract', createdAt: '2026-08-01T00:00:00.000Z' };
     const app = await signInAfterTrial(fields);
-    await press('Upload');
+    await pressControl('Upload');
     expect(app.api.listSimulations(EMAIL)).toMatchObject([fields]);
   });
 
   test('leave the trial once they are uploaded', async () => {
     const app = await signInAfterTrial();
-    await press('Upload');
+    await pressControl('Upload');
     await signOut(app);
-    await dispatchAndSettle(app, trialStarted());
+    await dispatchAndWait(app, trialStarted());
     expect(listCardNames()).toEqual([]);
   });
 
   test('stay on the phone when the offer is declined', async () => {
     const app = await signInAfterTrial();
-    await press('Keep here');
+    await pressControl('Keep here');
     await app.restart();
     expect(getCard()).toHaveTextContent(/This phone only/);
     expect(screen.queryByRole('button', { name: 'Upload' })).toBeNull();
@@ -231,9 +231,9 @@ describe('trial simulations', () => {
 
   test('can be uploaded later from the detail screen', async () => {
     const app = await signInAfterTrial();
-    await press('Keep here');
+    await pressControl('Keep here');
     await openDetail();
-    await press('Upload to your account');
+    await pressControl('Upload to your account');
     expect(listServerNames(app)).toEqual(['Plot A']);
   });
 });

@@ -4,9 +4,9 @@ import { MAX_NAME_LENGTH } from '@/domain/savedSimulation';
 import { updateSimulation } from '@/store/savedSimulations/editThunks';
 import { simulationSyncRequested } from '@/store/savedSimulations/slice';
 
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 import {
-  dispatchAndSettle,
+  dispatchAndWait,
   EMAIL,
   getCard,
   listServerNames,
@@ -46,14 +46,14 @@ describe('a change that the server refuses', () => {
   test('is accepted once the user has corrected the new simulation', async () => {
     const app = await renderTrial([{ name: INVALID_NAME }]);
     await signIn(app, EMAIL);
-    await press('Upload');
+    await pressControl('Upload');
     await renameSimulation(app, 'East paddy');
     expect(listServerNames(app)).toEqual(['East paddy']);
   });
 
   test('is accepted once the user has corrected the edit', async () => {
     const app = await renderAccount();
-    await dispatchAndSettle(app, updateSimulation('plot-a', { name: INVALID_NAME, baseC: 10 }));
+    await dispatchAndWait(app, updateSimulation('plot-a', { name: INVALID_NAME, baseC: 10 }));
     await renameSimulation(app, 'East paddy');
     expect(app.api.listSimulations(EMAIL)).toMatchObject([{ name: 'East paddy', baseC: 10 }]);
   });
@@ -66,7 +66,7 @@ describe('a change that the server refuses', () => {
     app.api.failRoute('POST /simulations', { status: 400 });
     await renameSimulation(app, 'East paddy', app.api.listSimulations(EMAIL)[0].id);
     app.api.restoreRoute('POST /simulations');
-    await dispatchAndSettle(app, simulationSyncRequested());
+    await dispatchAndWait(app, simulationSyncRequested());
     expect(listServerNames(app)).toEqual(['East paddy']);
   });
 

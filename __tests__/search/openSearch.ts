@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
 import { stationChosen } from '@/store/stationSlice';
 
-import { pickDate, press, renderApp } from '../support/renderApp';
+import { pickDate, pressControl, renderApp } from '../support/renderApp';
 
 /** Opens Weather search. `columns` are the trial station's observations from 1 July 2026. */
 export async function openSearch({ columns, ...options } = {}) {
@@ -12,7 +12,7 @@ export async function openSearch({ columns, ...options } = {}) {
       columns && api.setObservations(STATION_IDS.yokohama, '2026-07-01', columns),
     ...options,
   });
-  await press(/^Weather search/);
+  await pressControl(/^Weather search/);
   return app;
 }
 
@@ -30,10 +30,10 @@ export async function pickRange(startDate, endDate) {
 
 export async function fetchRange(startDate, endDate) {
   await pickRange(startDate, endDate);
-  await press('Fetch');
+  await pressControl('Fetch');
 }
 
 export async function showTableRows() {
-  await press('Table', 'tab');
+  await pressControl('Table', 'tab');
   return screen.getAllByTestId('table-row');
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { STATION_IDS } from '@/dev/fakeApi';
 
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 import { openSearch, pickRange, showTableRows } from './openSearch';
 
 const storeFrom2020 = ({ api }) =>
@@ -31,7 +31,7 @@ describe('search form', () => {
 
   it('limits the date picker to the searchable days', async () => {
     await openSearch({ arrange: storeFrom2020 });
-    await press(/^End/);
+    await pressControl(/^End/);
     expect(screen.getByTestId('date-picker').props).toMatchObject({
       minimumDate: '2020-01-01',
       maximumDate: '2026-08-25',
@@ -50,16 +50,16 @@ describe('search form', () => {
 
   it('fetches a quick range with one press', async () => {
     await openSearch();
-    await press('Last month');
+    await pressControl('Last month');
     expect(await showTableRows()).toHaveLength(31);
   });
 
   it('keeps the inputs after Back', async () => {
     await openSearch();
-    await press('Precip.', 'radio');
+    await pressControl('Precip.', 'radio');
     await pickRange('2026-05-02', '2026-05-20');
-    await press('Back');
-    await press(/^Weather search/);
+    await pressControl('Back');
+    await pressControl(/^Weather search/);
     expect(screen.getByRole('radio', { name: 'Precip.' })).toBeChecked();
     expect(screen.getByRole('button', { name: 'Start, 2 May 2026' })).toBeOnTheScreen();
   });

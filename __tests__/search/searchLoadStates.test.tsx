@@ -4,7 +4,7 @@ import { STATION_IDS } from '@/dev/fakeApi';
 import { REQUEST_TIMEOUT_MS } from '@/services/api/baseQuery';
 import { stationChosen } from '@/store/stationSlice';
 
-import { press, settle } from '../support/renderApp';
+import { pressControl, waitForIdle } from '../support/renderApp';
 import { fetchRange, openSearch, openSearchAt } from './openSearch';
 
 const OBSERVATIONS_ROUTE = 'GET /observations';
@@ -39,7 +39,7 @@ describe('search load states', () => {
     api.failRoute(OBSERVATIONS_ROUTE);
     await fetchPastYear();
     api.restoreRoute(OBSERVATIONS_ROUTE);
-    await press('Retry');
+    await pressControl('Retry');
     expect(screen.getByText('Observed 1 – 10 Jul 2023')).toBeOnTheScreen();
   });
 
@@ -54,7 +54,7 @@ describe('search load states', () => {
     const app = await openSearch();
     await fetchPastYear();
     await app.setOffline(true);
-    await press('Fetch');
+    await pressControl('Fetch');
     expect(screen.getByText('Offline · cached at 26 Aug, 12:00')).toBeOnTheScreen();
     expect(screen.getByTestId('search-chart')).toBeOnTheScreen();
   });
@@ -63,7 +63,7 @@ describe('search load states', () => {
     const { api } = await openSearch({ columns: { meanC: [10] } });
     await fetchRange('2026-07-01', '2026-07-01');
     api.setObservations(STATION_IDS.yokohama, '2026-07-01', { meanC: [12.5] });
-    await press('Fetch');
+    await pressControl('Fetch');
     expect(screen.getByTestId('search-summary')).toHaveTextContent(/^Mean12\.5/);
   });
 
@@ -79,14 +79,14 @@ describe('search load states', () => {
     api.setObservations(STATION_IDS.sapporo, '2023-07-01', { meanC: Array(10).fill(3) });
     await fetchPastYear();
     act(() => store.dispatch(stationChosen(STATION_IDS.sapporo)));
-    await settle();
+    await waitForIdle();
     expect(screen.getByTestId('search-summary')).toHaveTextContent(/^Mean3\.0/);
   });
 
   it('offers Retry when the station list cannot be loaded', async () => {
     const { api } = await openSearch({ arrange: ({ api }) => api.failRoute('GET /stations') });
     api.restoreRoute('GET /stations');
-    await press('Retry');
+    await pressControl('Retry');
     expect(screen.getByRole('button', { name: 'Fetch' })).toBeEnabled();
   });
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { STATION_IDS } from '@/dev/fakeApi';
 
 import { dragChart, getReadoutText, layOutChart } from '../charts/renderChart';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 import { fetchRange, openSearch, openSearchAt, showTableRows } from './openSearch';
 
 const CHART_ID = 'search-chart';
@@ -11,8 +11,8 @@ const CHART_ID = 'search-chart';
 describe('trial search from a fresh install', () => {
   async function searchFirstTenDaysOfLastMonth() {
     const app = await renderApp({ start: 'welcome' });
-    await press('Try without an account');
-    await press(/^Weather search/);
+    await pressControl('Try without an account');
+    await pressControl(/^Weather search/);
     await fetchRange('2026-07-01', '2026-07-10');
     return app;
   }
@@ -43,17 +43,17 @@ describe('graph', () => {
     ['Mean', 'line-dotted', 1],
   ])('draws %s with %s × %i', async (dataType, shapeId, expectedCount) => {
     await openSearch();
-    await press(dataType, 'radio');
-    await press('Fetch');
+    await pressControl(dataType, 'radio');
+    await pressControl('Fetch');
     expect(layOutChart(CHART_ID).getAllByTestId(shapeId)).toHaveLength(expectedCount);
   });
 
   it('reads out a dragged day with its normal', async () => {
     const { api } = await openSearch({ columns: { maxC: [31.6, 30], minC: [24.2, 23] } });
     api.setNormals(STATION_IDS.yokohama, { maxC: 28, minC: 21 });
-    await press('Max / min', 'radio');
+    await pressControl('Max / min', 'radio');
     await fetchRange('2026-07-01', '2026-07-02');
-    await press('Fetch');
+    await pressControl('Fetch');
     layOutChart(CHART_ID);
     dragChart(CHART_ID, [0]);
     expect(getReadoutText(CHART_ID)).toBe('Wed 1 Jul, 31.6 / 24.2 °C, Normal 28.0 / 21.0');
@@ -81,7 +81,7 @@ describe('graph', () => {
 
   it('draws a station without normals without the dotted line', async () => {
     await openSearchAt(STATION_IDS.hachioji);
-    await press('Fetch');
+    await pressControl('Fetch');
     expect(
       layOutChart(CHART_ID)
         .getAllByTestId(/^line-/)
@@ -91,8 +91,8 @@ describe('graph', () => {
 
   it('says that a station does not observe sunshine', async () => {
     await openSearchAt(STATION_IDS.miura);
-    await press('Sunshine', 'radio');
-    await press('Fetch');
+    await pressControl('Sunshine', 'radio');
+    await pressControl('Fetch');
     expect(screen.getByText('Not observed at this station')).toBeOnTheScreen();
   });
 });
@@ -102,15 +102,15 @@ describe('last-year overlay', () => {
     const { api } = await openSearch();
     api.setObservations(STATION_IDS.yokohama, '2025-07-02', { meanC: [12.3] });
     await fetchRange('2026-07-01', '2026-07-02');
-    await press('Overlay last year', 'checkbox');
+    await pressControl('Overlay last year', 'checkbox');
     expect(getReadoutText(CHART_ID)).toContain('Last year 12.3');
   });
 
   it('disappears when it is switched off', async () => {
     await openSearch();
-    await press('Fetch');
-    await press('Overlay last year', 'checkbox');
-    await press('Overlay last year', 'checkbox');
+    await pressControl('Fetch');
+    await pressControl('Overlay last year', 'checkbox');
+    await pressControl('Overlay last year', 'checkbox');
     expect(layOutChart(CHART_ID).queryByTestId('line-thin')).toBeNull();
   });
 
@@ -118,16 +118,16 @@ describe('last-year overlay', () => {
     await openSearch({
       arrange: ({ api }) => api.setStoredRange(STATION_IDS.yokohama, { startDate: '2026-01-01' }),
     });
-    await press('Fetch');
-    await press('Overlay last year', 'checkbox');
+    await pressControl('Fetch');
+    await pressControl('Overlay last year', 'checkbox');
     expect(screen.getByText('No observations for these days last year')).toBeOnTheScreen();
   });
 
   it('keeps the chart when last year fails to load', async () => {
     const { api } = await openSearch();
-    await press('Fetch');
+    await pressControl('Fetch');
     api.failRoute('GET /observations');
-    await press('Overlay last year', 'checkbox');
+    await pressControl('Overlay last year', 'checkbox');
     expect(screen.getByText('Couldn’t load last year')).toBeOnTheScreen();
     expect(screen.getByTestId(CHART_ID)).toBeOnTheScreen();
   });
@@ -161,7 +161,7 @@ describe('table', () => {
 
   it('totals precipitation', async () => {
     await openSearch({ columns: { precipMm: [12.5, 0, 31] } });
-    await press('Precip.', 'radio');
+    await pressControl('Precip.', 'radio');
     await fetchRange('2026-07-01', '2026-07-03');
     await showTableRows();
     expect(screen.getByTestId('table-summary')).toHaveTextContent('Total43.5');
@@ -179,7 +179,7 @@ describe('CSV export', () => {
   it('shares the table under its station, period and method', async () => {
     const { adapters } = await openSearch({ columns: { meanC: [-1.5, null, 0] } });
     await fetchRange('2026-07-01', '2026-07-03');
-    await press('Export CSV');
+    await pressControl('Export CSV');
     expect(adapters.fileSharing.shareCsv).toHaveBeenCalledWith({
       fileName: 'minoribi_mean_2026-07-01_2026-07-03.csv',
       content: [
@@ -202,8 +202,8 @@ describe('CSV export', () => {
   it('reports a failure of the share sheet', async () => {
     const { adapters } = await openSearch();
     adapters.fileSharing.shareCsv.mockRejectedValue(new Error('disk full'));
-    await press('Fetch');
-    await press('Export CSV');
+    await pressControl('Fetch');
+    await pressControl('Export CSV');
     expect(screen.getByText('Couldn’t export the file. Please try again.')).toBeOnTheScreen();
   });
 });

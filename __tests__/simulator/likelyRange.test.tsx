@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { STATION_IDS } from '@/dev/fakeApi';
 
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 import {
   arrangeSteadyWeather,
   choosePeriod,
@@ -41,13 +41,13 @@ test('a headline inside the range needs no explanation', async () => {
 test('a period gets a likely total', async () => {
   await openSetup({ arrange });
   await choosePeriod('2026-09-01', '2026-09-10');
-  await press('Run');
+  await pressControl('Run');
   expect(getNote()).toHaveTextContent(/about 250 °C·days/);
 });
 
 test('the note says that the offset for days to come is left out', async () => {
   await openSetup({ arrange });
-  await press(/^Advanced settings/);
+  await pressControl(/^Advanced settings/);
   typeInto('Offset for days to come', '2');
   await runFrom('2026-09-01', '500');
   expect(getNote()).toHaveTextContent(/leaves out your offset/);
@@ -77,7 +77,7 @@ test('a station with a short record says how many years are needed', async () =>
   await openSetup({
     arrange: ({ api }) => api.setStoredRange(STATION_IDS.yokohama, { startDate: '2023-01-01' }),
   });
-  await press('Run');
+  await pressControl('Run');
   expect(getRange()).toHaveTextContent(/Needs 8 recent years of records/);
 });
 
@@ -94,6 +94,6 @@ test('a history that failed to load can be retried', async () => {
   app.api.failRoute(HISTORY_ROUTE);
   await runFrom('2026-09-01', '500');
   app.api.restoreRoute(HISTORY_ROUTE);
-  await press('Retry');
+  await pressControl('Retry');
   expect(getRange()).toHaveTextContent(/20 Sep/);
 });

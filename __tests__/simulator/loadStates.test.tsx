@@ -3,27 +3,27 @@ import { screen } from '@testing-library/react-native';
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
 import { stationChosen } from '@/store/stationSlice';
 
-import { press } from '../support/renderApp';
+import { pressControl } from '../support/renderApp';
 import { openSetup, runFrom } from './simulatorActions';
 
 test('a run that is loading shows a skeleton and cannot be saved', async () => {
   await openSetup({ arrange: ({ api }) => api.hangRoute('GET /normals') });
-  await press('Run');
+  await pressControl('Run');
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 test('Retry after a server error shows the result', async () => {
   const app = await openSetup({ arrange: ({ api }) => api.failRoute('GET /normals') });
-  await press('Run');
+  await pressControl('Run');
   app.api.restoreRoute('GET /normals');
-  await press('Retry');
+  await pressControl('Retry');
   expect(screen.getByTestId('result-hero')).toBeOnTheScreen();
 });
 
 test('a station without normals has its own message', async () => {
   await openSetup({ arrange: ({ api }) => api.setNormals(STATION_IDS.yokohama, null) });
-  await press('Run');
+  await pressControl('Run');
   expect(screen.getByText(/no normal/i)).toBeOnTheScreen();
   expect(screen.queryByText('Target not reached')).toBeNull();
 });
@@ -37,22 +37,22 @@ test('offline, a run on days that were never downloaded shows the offline state'
 
 test('offline, a repeated run is shown with the time at which it was cached', async () => {
   const app = await openSetup();
-  await press('Run');
-  await press('Edit');
+  await pressControl('Run');
+  await pressControl('Edit');
   await app.setOffline(true);
-  await press('Run');
+  await pressControl('Run');
   expect(screen.getByTestId('result-hero')).toBeOnTheScreen();
   expect(screen.getByText(/cached at/i)).toBeOnTheScreen();
 });
 
 test('offline two days later, the run is offered on the cached days without filling the rest', async () => {
   const app = await openSetup();
-  await press('Run');
+  await pressControl('Run');
   await app.setOffline(true);
   await app.restart({ now: '2026-08-28T03:00:00Z' });
-  await press(/^Accumulation simulator/);
+  await pressControl(/^Accumulation simulator/);
   await runFrom('2026-08-20', '1000');
-  await press('Run on data through 25 Aug');
+  await pressControl('Run on data through 25 Aug');
   expect(screen.getByText(/^Observed through 25 Aug/)).toBeOnTheScreen();
   expect(screen.queryByText(/without an observation/)).toBeNull();
 });

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { STATION_IDS } from '@/dev/fakeApi';
 
 import { layOutChart, listPlotLabels } from '../charts/renderChart';
-import { pickDate, press } from '../support/renderApp';
+import { pickDate, pressControl } from '../support/renderApp';
 import {
   arrangeSteadyWeather,
   choosePeriod,
@@ -23,7 +23,7 @@ test('means of 8, 10 and 12 over base 10 total 12.0', async () => {
   await openSetup({ arrange: arrangeMeans('2026-03-01', [8, 10, 12]) });
   await choosePeriod('2026-03-01', '2026-03-03');
   typeInto('Base (optional)', '10');
-  await press('Run');
+  await pressControl('Run');
   expect(screen.getByTestId('result-figure')).toHaveTextContent('12.0');
 });
 
@@ -32,12 +32,12 @@ describe('a reference date inside the period', () => {
     await openSetup({ arrange });
     await choosePeriod('2026-07-10', '2026-07-20');
     await pickDate('Reference date', '2026-07-15');
-    await press('Run');
+    await pressControl('Run');
   }
 
   test('marks the days before it observed and the rest normal', async () => {
     await runAcrossReferenceDate();
-    await press('Table', 'tab');
+    await pressControl('Table', 'tab');
     expect(screen.getAllByLabelText(/^1[0-4] Jul, .*Observed/)).toHaveLength(5);
     expect(screen.getAllByLabelText(/^(1[5-9]|20) Jul, .*Normal/)).toHaveLength(6);
   });
@@ -57,9 +57,9 @@ test('the end date is the first day on which the total reaches the target', asyn
 
 test('back-planning gives the start date', async () => {
   await openSetup({ arrange });
-  await press(/^When to start/, 'radio');
+  await pressControl(/^When to start/, 'radio');
   await pickDate('End date', '2026-10-31');
-  await press('Run');
+  await pressControl('Run');
   expect(screen.getByTestId('result-figure')).toHaveTextContent('12 Sep');
 });
 
@@ -70,17 +70,17 @@ test('a target that is not reached shows the partial total', async () => {
       arrangeMeans('2026-08-01', [31, 32])(device);
     },
   });
-  await press(/^When to start/, 'radio');
+  await pressControl(/^When to start/, 'radio');
   typeInto('Target (°C·days)', '20,000');
   typeInto('Base (optional)', '30');
-  await press('Run');
+  await pressControl('Run');
   expect(screen.getByText('Target not reached')).toBeOnTheScreen();
   expect(screen.getByTestId('result-total')).toHaveTextContent(/Partial total63\.0/);
 });
 
 test('a second target shows both dates of the harvest window', async () => {
   await openSetup({ arrange });
-  await press(/^Advanced settings/);
+  await pressControl(/^Advanced settings/);
   typeInto('Second target (optional)', '300');
   await runFrom('2026-09-01', '200');
   expect(screen.getByText('Harvest window 10 – 15 Sep')).toBeOnTheScreen();
@@ -104,14 +104,14 @@ test('a result made of normals alone is compared with last year instead of norma
 test('a period across a new year shows the year of both dates', async () => {
   await openSetup({ arrange });
   await choosePeriod('2025-12-20', '2026-04-10');
-  await press('Run');
+  await pressControl('Run');
   expect(screen.getByTestId('result-end')).toHaveTextContent(/10 Apr 2026/);
 });
 
 test('a fully observed period says that it rests on observations alone', async () => {
   await openSetup({ arrange });
   await choosePeriod('2026-03-01', '2026-03-03');
-  await press('Run');
+  await pressControl('Run');
   expect(screen.getByText('Observations only')).toBeOnTheScreen();
 });
 

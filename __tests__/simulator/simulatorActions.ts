@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { STATION_IDS } from '@/dev/fakeApi';
 
-import { pickDate, press, renderApp } from '../support/renderApp';
+import { pickDate, pressControl, renderApp } from '../support/renderApp';
 
 export async function openSetup(options = {}) {
   const app = await renderApp(options);
-  await press(/^Accumulation simulator/);
+  await pressControl(/^Accumulation simulator/);
   return app;
 }
 
@@ -23,7 +23,7 @@ export function typeInto(label, text) {
 }
 
 export async function choosePeriod(startDate, endDate) {
-  await press(/^Total for a period/, 'radio');
+  await pressControl(/^Total for a period/, 'radio');
   await pickDate('Start date', startDate);
   await pickDate('End date', endDate);
 }
@@ -31,10 +31,10 @@ export async function choosePeriod(startDate, endDate) {
 export async function runFrom(startDate, target) {
   await pickDate('Start date', startDate);
   typeInto('Target (°C·days)', target);
-  await press('Run');
+  await pressControl('Run');
 }
 
 export async function exportCsvLines(app) {
-  await press('Export CSV');
+  await pressControl('Export CSV');
   return app.adapters.fileSharing.shareCsv.mock.lastCall[0].content.slice(1).split('\r\n');
 }

@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
 
 import { openDetail, renderAccount } from '../saved/savedApp';
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 const EXPLANATION = /^Ebina is now your station/;
 
 async function chooseEbina() {
-  await press(/^Station: /);
-  await press(/^Kanagawa,/);
-  await press(/^Ebina,/);
+  await pressControl(/^Station: /);
+  await pressControl(/^Kanagawa,/);
+  await pressControl(/^Ebina,/);
 }
 
 test('a choice from a saved simulation explains that the simulation keeps its station', async () => {

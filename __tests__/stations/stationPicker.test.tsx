@@ -4,19 +4,19 @@ import { Linking } from 'react-native';
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
 import { createTranslate } from '@/locales';
 
-import { press, renderApp, settle } from '../support/renderApp';
+import { pressControl, renderApp, waitForIdle } from '../support/renderApp';
 
 const translate = createTranslate('en');
 
 async function openPicker(options) {
   const app = await renderApp(options);
-  await press(/^Station: /);
+  await pressControl(/^Station: /);
   return app;
 }
 
 async function search(query) {
   fireEvent.changeText(screen.getByRole('searchbox'), query);
-  await settle();
+  await waitForIdle();
 }
 
 function hasLock(stationId) {
@@ -37,7 +37,7 @@ describe('access', () => {
   test('a trial visitor sees a lock on every station but the trial station', async () => {
     await openPicker();
 
-    await press(/^Kanagawa,/);
+    await pressControl(/^Kanagawa,/);
 
     expect([STATION_IDS.yokohama, STATION_IDS.ebina, STATION_IDS.miura].map(hasLock)).toEqual([
       false,
@@ -48,9 +48,9 @@ describe('access', () => {
 
   test('tapping a locked station opens Plans and keeps the current station', async () => {
     await openPicker();
-    await press(/^Kanagawa,/);
+    await pressControl(/^Kanagawa,/);
 
-    await press(/^Ebina/);
+    await pressControl(/^Ebina/);
 
     expect(screen.getByRole('heading', { name: translate('plans.title') })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Station: Yokohama, Kanagawa' })).toBeOnTheScreen();
@@ -81,9 +81,9 @@ describe('choosing', () => {
 
   test("a station chosen from its region becomes current, and the caller's screen returns", async () => {
     await openPicker({ email: TEST_EMAILS.all });
-    await press(/^Kanagawa,/);
+    await pressControl(/^Kanagawa,/);
 
-    await press(/^Ebina/);
+    await pressControl(/^Ebina/);
 
     expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Station: Ebina, Kanagawa' })).toBeOnTheScreen();
@@ -91,9 +91,9 @@ describe('choosing', () => {
 
   test('Back from a region returns to the regions', async () => {
     await openPicker();
-    await press(/^Kanagawa,/);
+    await pressControl(/^Kanagawa,/);
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByRole('heading', { name: 'Regions' })).toBeOnTheScreen();
   });
@@ -103,8 +103,8 @@ describe('choosing', () => {
 
     for (const name of ['Ebina', 'Miura']) {
       await search(name);
-      await press(new RegExp(`^${name}`));
-      await press(/^Station: /);
+      await pressControl(new RegExp(`^${name}`));
+      await pressControl(/^Station: /);
     }
 
     expect(listRowIds('station')).toEqual([STATION_IDS.miura, STATION_IDS.ebina]);
@@ -139,26 +139,26 @@ describe('nearest to me', () => {
   test('stations are listed by distance, with distance and elevation', async () => {
     await openPicker(withPosition({ status: 'granted', lat: 35.45, lon: 139.64 }));
 
-    await press('Nearest to me');
+    await pressControl('Nearest to me');
 
     expect(screen.getAllByTestId(/^station-/)[0]).toHaveTextContent(/Yokohama.*40 m.*1\.1 km/);
   });
 
   test('a denied permission offers the system settings', async () => {
     await openPicker(withPosition({ status: 'denied' }));
-    await press('Nearest to me');
+    await pressControl('Nearest to me');
 
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
   test('an unavailable position can be retried', async () => {
     const { adapters } = await openPicker(withPosition({ status: 'unavailable' }));
-    await press('Nearest to me');
+    await pressControl('Nearest to me');
     adapters.location.getPosition.mockResolvedValue({ status: 'granted', lat: 34.7, lon: 135.5 });
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(listRowIds('station')[0]).toBe(STATION_IDS.osaka);
   });
@@ -166,11 +166,11 @@ describe('nearest to me', () => {
   test('a position that arrives after the user went back to the regions is ignored', async () => {
     let resolvePosition;
     await openPicker(withPosition(new Promise((resolve) => (resolvePosition = resolve))));
-    await press('Nearest to me');
-    await press('All regions');
+    await pressControl('Nearest to me');
+    await pressControl('All regions');
 
     resolvePosition({ status: 'granted', lat: 34.7, lon: 135.5 });
-    await settle();
+    await waitForIdle();
 
     expect(screen.getByRole('heading', { name: 'Regions' })).toBeOnTheScreen();
   });
@@ -180,7 +180,7 @@ test('a station list that failed to load can be retried', async () => {
   const { api } = await openPicker({ arrange: ({ api }) => api.failRoute('GET /stations', {}) });
   api.restoreRoute('GET /stations');
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByRole('heading', { name: 'Regions' })).toBeOnTheScreen();
 });

@@ -8,22 +8,22 @@ import { trialStarted } from '@/store/sessionSlice';
 import { startSession } from '@/store/sessionThunks';
 import { languageChanged } from '@/store/settingsSlice';
 
-import { settle } from './settle';
+import { waitForIdle } from './waitForIdle';
 import { createTestDevice, flushPendingWork } from './testDevice';
 
-export { settle };
+export { waitForIdle };
 
 /** Presses a control by its accessible name, and waits for what that starts. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
-  await settle();
+  await waitForIdle();
 }
 
 /** Opens the date field whose name starts with `label`, and confirms `date`. */
 export async function pickDate(label, date) {
   fireEvent.press(await screen.findByRole('button', { name: new RegExp(`^${label}`) }));
   fireEvent(screen.getByTestId('date-picker'), 'confirm', date);
-  await settle();
+  await waitForIdle();
 }
 
 function captureListeners(addListener, createSubscription, onAdd = (_listener) => undefined) {
@@ -36,7 +36,7 @@ function captureListeners(addListener, createSubscription, onAdd = (_listener) =
   });
   return async (event) => {
     act(() => listeners.forEach((listener) => listener(event)));
-    await settle();
+    await waitForIdle();
   };
 }
 
@@ -82,7 +82,7 @@ export async function renderApp({
     /** Lets time pass with the app open. */
     async advanceTime(durationMs) {
       await act(() => jest.advanceTimersByTimeAsync(durationMs));
-      await settle();
+      await waitForIdle();
     },
     /** A cold start with what the phone has stored. `whileClosed` runs in between. */
     async restart({ now: restartTime, whileClosed } = {}) {
@@ -97,7 +97,7 @@ export async function renderApp({
 
   async function renderRoot() {
     render(<AppRoot adapters={adapters} store={app.store} />);
-    await settle();
+    await waitForIdle();
   }
 
   await arrange?.({ api, adapters });

@@ -4,7 +4,7 @@ import { Provider } from 'react-redux';
 import { createAppStore } from '@/store/createAppStore';
 import { startSession } from '@/store/sessionThunks';
 
-import { settle } from './settle';
+import { waitForIdle } from './waitForIdle';
 
 /** Launches a store on `device`, runs a hook on it, and waits for the hook's requests. */
 export async function renderDataHook({ api, adapters }, useData, { email } = {}) {
@@ -13,6 +13,6 @@ export async function renderDataHook({ api, adapters }, useData, { email } = {})
   const view = renderHook(useData, {
     wrapper: ({ children }) => <Provider store={store}>{children}</Provider>,
   });
-  await settle();
+  await waitForIdle();
   return { ...view, store };
 }

@@ -9,7 +9,7 @@ import { DARK_THEME } from '@/constants/theme';
 import { TEXT_VARIANTS } from '@/constants/typography';
 import { appearanceChanged } from '@/store/settingsSlice';
 
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => undefined) }));
 
@@ -44,7 +44,7 @@ test('the dark Welcome screen keeps a light status bar in the light appearance',
 
 test('the status bar follows the appearance after Welcome', async () => {
   await renderAppWithAppearance('light', { start: 'welcome' });
-  await press('Try without an account');
+  await pressControl('Try without an account');
 
   expect(getStatusBarStyle()).toBe('dark-content');
 });

@@ -6,7 +6,7 @@ import { endSession } from '@/store/sessionThunks';
 import { MAX_QUEUE_LENGTH } from '@/store/usageEventsSlice';
 import { MAX_BATCH_SIZE, trackEvent } from '@/store/usageEventThunks';
 
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 const ROUTE = 'POST /events';
 
@@ -22,7 +22,7 @@ function listBatches(app) {
 
 test('sends the event of a user action once', async () => {
   const app = await renderApp({ start: 'welcome' });
-  await press('Try without an account');
+  await pressControl('Try without an account');
 
   await app.advanceTime(3 * UPLOAD_INTERVAL_MS);
 

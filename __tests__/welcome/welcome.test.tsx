@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderApp } from '../support/renderApp';
+import { pressControl, renderApp } from '../support/renderApp';
 
 test('trying without an account opens Home on the trial station', async () => {
   await renderApp({ start: 'welcome' });
 
-  await press('Try without an account');
+  await pressControl('Try without an account');
 
   expect(screen.getByRole('heading', { name: 'Home' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Station: Yokohama, Kanagawa' })).toBeOnTheScreen();
@@ -21,8 +21,8 @@ test('the station and the plan badge are not buttons before the user starts', as
 test('the language can be changed before starting', async () => {
   await renderApp({ start: 'welcome' });
 
-  await press(/^Language/);
-  await press('日本語', 'radio');
+  await pressControl(/^Language/);
+  await pressControl('日本語', 'radio');
 
   expect(screen.getByRole('button', { name: '登録せずに試す' })).toBeOnTheScreen();
 });

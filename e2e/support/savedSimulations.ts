@@ -78,7 +78,7 @@ export function getCard(app: Device, name: string): Locator {
   return app.getControl(new RegExp(`^${name},`));
 }
 
-export async function pressInSheet(app: Device, name: string) {
+async function pressInSheet(app: Device, name: string) {
   await app.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   await expect(app.page.getByRole('dialog')).toBeHidden();
 }
