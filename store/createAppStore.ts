@@ -5,7 +5,7 @@ import type { Adapters } from '@/services/adapters';
 import { baseApi } from '@/services/api/baseApi';
 import { ResponseCache } from '@/services/cache/responseCache';
 import type { Services } from '@/services/services';
-import { getKeyStationId } from '@/services/weather/resources';
+import { getKeyStationId, STATIONS_RESOURCE } from '@/services/weather/resources';
 import { weatherApi } from '@/services/weather/weatherApi';
 
 import { createCrashReporting } from './crashReporting';
@@ -26,7 +26,7 @@ function waitForRehydration(store: Store): Promise<Persistor> {
   });
 }
 
-/** Resolves once the stored state and the session token have been read, without the network. */
+/** Resolves once the stored state, token and station list have been read, without the network. */
 export async function createAppStore(adapters: Adapters): Promise<AppStore> {
   const responseCache = new ResponseCache((key) => {
     const stationId = getKeyStationId(key);
@@ -62,7 +62,11 @@ export async function createAppStore(adapters: Adapters): Promise<AppStore> {
 
   store.dispatch(readDeviceSettings());
   await waitForRehydration(store);
-  await store.dispatch(restoreSession());
+  await Promise.all([
+    store.dispatch(restoreSession()),
+    // The first frame names the current station.
+    store.dispatch(weatherApi.endpoints.getEntry.initiate(STATIONS_RESOURCE)),
+  ]);
   void store.dispatch(refreshEntitlement());
   void store.dispatch(syncAccount());
   return store;

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { SimulationForm } from '@/domain/simulationForm';
 import type { SimulationSettings } from '@/domain/simulationSettings';
@@ -16,6 +17,8 @@ export interface SimulatorDraft {
 }
 
 export interface SimulatorState extends SimulatorDraft {
+  /** The form as it was loaded from a saved simulation, before any typing. */
+  loadedForm: SimulationForm | null;
   /** The settings that Results shows; null until the first run. */
   submittedSettings: SimulationSettings | null;
 }
@@ -24,6 +27,7 @@ const initialState: SimulatorState = {
   form: null,
   stationId: null,
   savedSimulationId: null,
+  loadedForm: null,
   submittedSettings: null,
 };
 
@@ -36,10 +40,15 @@ const simulatorSlice = createSlice({
       ...initialState,
       form: state.savedSimulationId === null ? state.form : null,
     }),
-    draftLoaded: (_state, action: PayloadAction<SimulatorDraft>) => ({
-      ...initialState,
-      ...action.payload,
-    }),
+    /** An edit that was left with Back resumes, unless its simulation has changed since. */
+    draftLoaded(state, { payload: draft }: PayloadAction<SimulatorDraft>) {
+      const isResumed =
+        draft.savedSimulationId !== null &&
+        draft.savedSimulationId === state.savedSimulationId &&
+        shallowEqual(draft.form, state.loadedForm);
+      const form = isResumed ? state.form : draft.form;
+      return { ...initialState, ...draft, form, loadedForm: draft.form };
+    },
     formChanged(state, action: PayloadAction<SimulationForm>) {
       state.form = action.payload;
     },

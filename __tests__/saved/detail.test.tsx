@@ -101,6 +101,16 @@ describe('the detail screen', () => {
     ]);
   });
 
+  test('an edit that was left with Back is kept for the next Edit', async () => {
+    await renderAccount([{ stationId: ebina }]);
+    await openDetail();
+    await pressControl('Edit');
+    fireEvent.changeText(screen.getByLabelText(/^Target/), '900');
+    await pressControl('Back');
+    await pressControl('Edit');
+    expect(screen.getByLabelText(/^Target/)).toHaveDisplayValue('900');
+  });
+
   test('Duplicate then Save adds a copy with every setting', async () => {
     const app = await renderAccount([SETTINGS]);
     await openDetail();

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 
 import { STATION_IDS, TEST_EMAILS } from '@/dev/fakeApi';
+import { STATIONS_RESOURCE } from '@/services/weather/resources';
+import { weatherApi } from '@/services/weather/weatherApi';
 import { createAppStore } from '@/store/createAppStore';
 import { deviceChanged } from '@/store/deviceSlice';
 import {
@@ -11,6 +13,7 @@ import {
   startSession,
 } from '@/store/sessionThunks';
 import { languageChanged, selectLanguage } from '@/store/settingsSlice';
+import { selectCurrentStation } from '@/store/stationSelectors';
 
 import { createTestDevice, flushPendingWork } from '../support/testDevice';
 
@@ -32,6 +35,14 @@ describe('launch', () => {
     const { api, adapters, store } = await signInAtOsaka();
     api.setOffline(true);
     expect((await createAppStore(adapters)).getState().session).toEqual(store.getState().session);
+  });
+
+  test('knows the current station before the first render', async () => {
+    const { adapters, store } = await signInAtOsaka();
+    await store.dispatch(weatherApi.endpoints.revalidateEntry.initiate(STATIONS_RESOURCE));
+    await flushPendingWork();
+    const state = (await createAppStore(adapters)).getState();
+    expect(selectCurrentStation(state).id).toBe(STATION_IDS.osaka);
   });
 
   test('deletes a keychain token that outlived a reinstall', async () => {

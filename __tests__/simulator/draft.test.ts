@@ -41,3 +41,13 @@ test('the draft ends with the session', () => {
     simulatorReducer(editState, sessionEnded({ reason: 'signedOut', userId: 'user' })).form,
   ).toBeNull();
 });
+
+test('an abandoned edit is dropped when its simulation has changed since', () => {
+  const draft = { form, stationId: 'tokyo', savedSimulationId: 'plot-a' };
+  const changedForm = { ...form, startDate: '2026-05-01' };
+  const state = simulatorReducer(
+    simulatorReducer(undefined, draftLoaded(draft)),
+    draftLoaded({ ...draft, form: changedForm }),
+  );
+  expect(state.form).toEqual(changedForm);
+});
