@@ -10,7 +10,7 @@ const CAPTIONS = {
   results: { ja: '収穫の日が、\n気温でわかる。', en: 'Know the day\nit ripens.' },
   home: {
     ja: 'ほ場ごとに保存。\n毎日、自動で更新。',
-    en: 'Every plot,\nupdated every day.',
+    en: 'Every field,\nupdated every day.',
   },
   'search-mean': {
     ja: '過去の気象も、\nグラフと表で。',
