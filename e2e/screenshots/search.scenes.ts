@@ -7,6 +7,8 @@ import { fulfillWithError, openAtStation } from './sceneSetup';
 
 async function openSearch(app: Device, stationId?: string) {
   await (stationId ? openAtStation(app, stationId) : app.open());
+  // At large text, this card moves the tiles when it replaces its skeleton.
+  await app.page.getByTestId('latest-day').waitFor();
   await app.press(new RegExp(`^${app.translate('home.search.title')}`));
 }
 

@@ -15,7 +15,7 @@ export const plans = {
   yearlyPrice: '%{price} / 年',
   buy: '%{price} / 年で購入する',
   buyWithoutPrice: '購入する',
-  upgrade: '%{price} / 年でアップグレード',
+  upgrade: '%{price} / 年に変更する',
   upgradeHeading: 'アップグレード',
   upgradeTerms: 'すぐに切り替わり、残りの期間分は精算されます。',
   signInToBuy: 'ログインして購入する',

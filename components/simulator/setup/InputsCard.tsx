@@ -11,6 +11,7 @@ import { SPACING } from '@/constants/theme';
 import { findPreset } from '@/domain/presets';
 import { SELECTABLE_DATES } from '@/domain/simulationForm';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { SimulationFormState } from '@/hooks/useSimulationForm';
 import { useToday } from '@/hooks/useToday';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -29,6 +30,9 @@ export function InputsCard({ form, errors, updateForm }: SimulationFormState): R
   const { formatMonthDay } = useFormatters();
   const formatError = useFieldErrorText();
   const today = useToday();
+  // Large text stacks the fields, which puts the reference date between the base and the row's end.
+  const isLargeText = useIsLargeText();
+  const baseError = formatError('base', errors.base);
   const { pattern, fixedReferenceDate } = form;
   const startEvent = findPreset(form.presetId)?.startEvent;
   // "1 January" would be a wrong label as soon as the user picks another date.
@@ -76,6 +80,7 @@ export function InputsCard({ form, errors, updateForm }: SimulationFormState): R
           placeholder={translate('simulator.none')}
           value={form.base}
           isInvalid={errors.base !== null}
+          error={isLargeText ? baseError : null}
           onChangeText={(base) => updateForm({ base })}
         />
         <DateField
@@ -86,7 +91,7 @@ export function InputsCard({ form, errors, updateForm }: SimulationFormState): R
           onChange={(date) => updateForm({ fixedReferenceDate: date === today ? null : date })}
         />
       </EqualColumns>
-      <FieldError message={formatError('base', errors.base)} />
+      <FieldError message={isLargeText ? null : baseError} />
       {pattern !== 3 && (
         <FieldHint
           message={translate('simulator.firstDayHint', { date: formatMonthDay(form.startDate) })}
