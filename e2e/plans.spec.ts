@@ -1,18 +1,13 @@
 import type { FakeBilling } from '@/dev/fakes/billing';
 
 import { expect, test } from './support/fixtures';
-import {
-  ALL_PRICE,
-  buyPrefecturePlan,
-  createCustomer,
-  openPlans,
-  pressOsakaStation,
-} from './support/plans';
+import { ALL_PRICE, buyPrefecturePlan, openPlans, pressOsakaStation } from './support/plans';
+import { Grower } from './support/savedSimulations';
 import { submitSignIn } from './support/signIn';
 
 test('a locked station opens after signing in and buying', async ({ app }) => {
   const { translate } = app;
-  const { email } = await createCustomer(app);
+  const { email } = await Grower.signUp(app);
   await app.open();
   await pressOsakaStation(app);
   await app.press(translate('plans.signInToBuy'));
@@ -34,20 +29,20 @@ for (const [outcome, messageKey] of [
   ['pending', 'plans.awaiting.pendingTitle'],
 ] as const) {
   test(`the outcome "${outcome}" leaves the entitlement unchanged`, async ({ app }) => {
-    const customer = await createCustomer(app);
-    await app.open({ email: customer.email });
+    const grower = await Grower.signUp(app);
+    await app.open({ email: grower.email });
     await openPlans(app);
 
     await buyPrefecturePlan(app, outcome);
 
     await expect(app.getText(app.translate(messageKey))).toBeVisible();
-    expect(await customer.fetchEntitlement()).toBeNull();
+    expect(await grower.fetchEntitlement()).toBeNull();
   });
 }
 
 test('an approved pending purchase starts the plan', async ({ app }) => {
-  const customer = await createCustomer(app);
-  await app.open({ email: customer.email });
+  const grower = await Grower.signUp(app);
+  await app.open({ email: grower.email });
   await openPlans(app);
   await buyPrefecturePlan(app, 'pending');
   await expect(app.getText(app.translate('plans.awaiting.pendingTitle'))).toBeVisible();
@@ -55,12 +50,12 @@ test('an approved pending purchase starts the plan', async ({ app }) => {
   await app.page.evaluate(() => (devAdapters.billing as FakeBilling).approvePendingPurchase());
 
   await expect(app.getText(app.translate('plans.outcomes.purchased'))).toBeVisible();
-  expect(await customer.fetchEntitlement()).toMatchObject({ prefectureCodes: [14] });
+  expect(await grower.fetchEntitlement()).toMatchObject({ prefectureCodes: [14] });
 });
 
 test('an upgrade replaces the prefecture plan', async ({ app }) => {
-  const customer = await createCustomer(app);
-  await app.open({ email: customer.email });
+  const grower = await Grower.signUp(app);
+  await app.open({ email: grower.email });
   await openPlans(app);
   await buyPrefecturePlan(app);
   await app.press(app.translate('common.done'));
@@ -68,22 +63,24 @@ test('an upgrade replaces the prefecture plan', async ({ app }) => {
 
   await app.press(app.translate('plans.upgrade', ALL_PRICE));
 
-  await expect.poll(customer.fetchEntitlement).toMatchObject({ scope: 'all', status: 'active' });
+  await expect
+    .poll(() => grower.fetchEntitlement())
+    .toMatchObject({ scope: 'all', status: 'active' });
 });
 
 test('a second device restores a purchase that the first never delivered', async ({
   app,
   createDevice,
 }) => {
-  const customer = await createCustomer(app);
-  await app.open({ email: customer.email });
+  const grower = await Grower.signUp(app);
+  await app.open({ email: grower.email });
   await app.page.route('**/purchases/verify', (route) => route.abort());
   await openPlans(app);
   await buyPrefecturePlan(app);
   await expect(app.getText(app.translate('plans.awaiting.unconfirmedTitle'))).toBeVisible();
   const purchases = await app.page.evaluate(() => devAdapters.billing.getPurchases());
   const secondDevice = await createDevice();
-  await secondDevice.open({ email: customer.email });
+  await secondDevice.open({ email: grower.email });
   await openPlans(secondDevice);
   await secondDevice.page.evaluate(
     (storePurchases) =>
@@ -94,5 +91,5 @@ test('a second device restores a purchase that the first never delivered', async
   await secondDevice.press(app.translate('plans.restore'));
 
   await expect(secondDevice.getText(app.translate('plans.outcomes.restored'))).toBeVisible();
-  expect(await customer.fetchEntitlement()).toMatchObject({ status: 'active' });
+  expect(await grower.fetchEntitlement()).toMatchObject({ status: 'active' });
 });

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { parse } from 'csv-parse/sync';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -7,9 +5,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { addDays, getJapanDate, getYear } from '@/domain/calendar';
 
 import { API_URL } from './support/addresses';
-import { createClientHeaders, TEST_PASSWORD } from './support/device';
 import { expect, test } from './support/fixtures';
 import { importObservations } from './support/observations';
+import { Grower } from './support/savedSimulations';
 import {
   choosePattern,
   choosePreset,
@@ -168,13 +166,8 @@ test('from Home, a preset gives a harvest date in four taps plus the date', asyn
 test('every setting survives save, sync, reopening on another phone and export', async ({
   app,
   createDevice,
-  request,
 }) => {
-  const email = `${randomUUID()}@example.com`;
-  await request.post(`${API_URL}/auth/signup`, {
-    headers: createClientHeaders(),
-    data: { email, password: TEST_PASSWORD },
-  });
+  const { email } = await Grower.signUp(app);
   await app.open({ email });
   await openSetup(app);
   await choosePreset(app, 'broadBean');

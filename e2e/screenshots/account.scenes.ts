@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 
 import { API_URL } from '../support/addresses';
-import { buyPrefecturePlan, createCustomer, openPlans } from '../support/plans';
+import { buyPrefecturePlan, openPlans } from '../support/plans';
 import { getCard, Grower, renameSimulation } from '../support/savedSimulations';
 import { fillCredentials, submitSignIn } from '../support/signIn';
 import { defineScene } from './scene';
@@ -100,7 +100,7 @@ defineScene('account after its plan has expired', async (app, capture) => {
 
 defineScene('deletion of an account with a subscription', async (app, capture) => {
   const { translate } = app;
-  await app.open({ email: (await createCustomer(app)).email });
+  await app.open({ email: (await Grower.signUp(app)).email });
   await openPlans(app);
   await buyPrefecturePlan(app);
   await app.press(translate('common.done'));
@@ -122,7 +122,7 @@ defineScene('sign-out with unsent changes', async (app, capture) => {
 });
 
 defineScene('account with an unconfirmed address', async (app, capture) => {
-  await app.open({ email: (await createCustomer(app)).email });
+  await app.open({ email: (await Grower.signUp(app)).email });
   await app.press(app.translate('home.account'));
   await capture('account-unconfirmed');
 });

@@ -2,18 +2,13 @@ import type { FakeBilling } from '@/dev/fakes/billing';
 
 import type { Device } from '../support/device';
 import { expect } from '../support/fixtures';
-import {
-  ALL_PRICE,
-  buyPrefecturePlan,
-  createCustomer,
-  openPlans,
-  pressOsakaStation,
-} from '../support/plans';
+import { ALL_PRICE, buyPrefecturePlan, openPlans, pressOsakaStation } from '../support/plans';
+import { Grower } from '../support/savedSimulations';
 import { defineScene } from './scene';
 import { fulfillWithError } from './sceneSetup';
 
-async function openAsNewCustomer(app: Device) {
-  await app.open({ email: (await createCustomer(app)).email });
+async function openAsNewGrower(app: Device) {
+  await app.open({ email: (await Grower.signUp(app)).email });
 }
 
 async function waitForText(app: Device, text: string) {
@@ -56,7 +51,7 @@ defineScene('plans after expiry', async (app, capture) => {
 
 defineScene('unsuccessful purchases', async (app, capture) => {
   const { translate } = app;
-  await openAsNewCustomer(app);
+  await openAsNewGrower(app);
   await pressOsakaStation(app);
   await capture('plans-locked-station', { isFullHeight: true });
   await buyPrefecturePlan(app, 'cancel');
@@ -78,7 +73,7 @@ defineScene('unsuccessful purchases', async (app, capture) => {
 defineScene('a subscription', async (app, capture) => {
   const { translate } = app;
   const osaka = { prefecture: app.language === 'ja' ? '大阪府' : 'Osaka' };
-  await openAsNewCustomer(app);
+  await openAsNewGrower(app);
   await openPlans(app);
   await buyPrefecturePlan(app);
   await waitForText(app, translate('plans.outcomes.purchased'));
@@ -117,7 +112,7 @@ defineScene("the other store's subscription without a prefecture", async (app, c
 });
 
 defineScene('a subscription whose prefecture fails to load', async (app, capture) => {
-  await openAsNewCustomer(app);
+  await openAsNewGrower(app);
   await openPlans(app);
   await buyPrefecturePlan(app);
   await app.press(app.translate('common.done'));

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { APIRequestContext, Locator } from '@playwright/test';
 
-import type { Simulation, SimulationCreate } from '@/services/api/generated';
+import type { Entitlement, Simulation, SimulationCreate } from '@/services/api/generated';
 
 import { API_URL, DATABASE_URL } from './addresses';
 import { createClientHeaders, type Device, TEST_PASSWORD } from './device';
@@ -58,6 +58,10 @@ export class Grower {
       ['minoribi', 'grant-entitlement', this.email, '--scope', 'all', '--expires-at', expiresAt],
       { DATABASE_URL },
     );
+  }
+
+  async fetchEntitlement(): Promise<Entitlement | null> {
+    return (await this.request.get(`${API_URL}/entitlement`, { headers: this.headers })).json();
   }
 
   async deleteSimulation(id: string) {
